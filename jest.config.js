@@ -1,0 +1,51 @@
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@sentry/react-native',
+  'immer',
+  'lucide-react-native',
+  'react-redux',
+  'standard-navigation',
+];
+
+const sharedOptions = {
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@dev/(.*)$': '<rootDir>/dev/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+    '/node_modules/react-native-(reanimated|worklets)/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+/** Screens and native adapters run once for each phone platform. */
+function createPhoneProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-reanimated/jest/resolver',
+    testMatch: ['<rootDir>/{src,dev,test}/**/*.test.tsx', '<rootDir>/src/native/**/*.test.ts'],
+    transform: {
+      '\\.mjs$': 'babel-jest',
+      '\\.(md|tflite)$': 'jest-expo/src/preset/assetFileTransformer.js',
+    },
+  };
+}
+
+/** Code that does not import React Native is the same on both platforms, so it runs once. */
+const logicProject = {
+  ...sharedOptions,
+  displayName: 'logic',
+  testMatch: ['<rootDir>/{src,dev,test}/**/*.test.ts'],
+  testPathIgnorePatterns: ['<rootDir>/src/native/'],
+};
+
+module.exports = {
+  projects: [logicProject, createPhoneProject('ios'), createPhoneProject('android')],
+  // The first test of a file transpiles the whole app when the cache is cold.
+  testTimeout: 180_000,
+};
