@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import { defineMode } from './defineMode';
+import { createQuantityField } from '../forms/fields';
+
+const MAX_DROP_COUNT = 4;
+
+/** `gapMs` runs from this drop's valve closing to the next one's opening. */
+const dropSchema = z.object({
+  valveOpenMs: z.int().min(1).max(500),
+  gapMs: z.int().min(0).max(2000),
+});
+
+export const dropletSchema = z.object({
+  drops: z.array(dropSchema).min(1).max(MAX_DROP_COUNT),
+  triggerDelayMs: z.int().min(0).max(5000),
+});
+
+export type DropletParams = z.infer<typeof dropletSchema>;
+
+const DEFAULT_DROP = { valveOpenMs: 40, gapMs: 80 };
+
+export const DROPLET_MODE = defineMode({
+  mode: 'droplet',
+  title: 'Droplet',
+  summary: 'Releases drops from the valve kit and fires as they collide.',
+  canFireFlash: true,
+  paramsSchema: dropletSchema,
+  defaultParams: { drops: [DEFAULT_DROP, DEFAULT_DROP], triggerDelayMs: 300 },
+  fields: [
+    {
+      kind: 'list',
+      key: 'drops',
+      label: 'Drops',
+      itemLabel: 'Drop',
+      maxCount: MAX_DROP_COUNT,
+      defaultValues: DEFAULT_DROP,
+      fields: [
+        createQuantityField(dropSchema, 'valveOpenMs', 'valve open', 'milliseconds'),
+        createQuantityField(dropSchema, 'gapMs', 'gap after', 'milliseconds'),
+      ],
+    },
+    createQuantityField(dropletSchema, 'triggerDelayMs', 'Trigger delay', 'milliseconds'),
+  ],
+});

@@ -1,0 +1,6 @@
+export const SECONDS_PER_DAY = 86_400;
+
+/** Durations are compared in integer milliseconds, because 1.1 - 0.5 exceeds 0.6 in binary. */
+export function convertToMs(durationS: number): number {
+  return Math.round(durationS * 1000);
+}

@@ -1,0 +1,5 @@
+export type HapticFeedback = 'start' | 'stop' | 'error';
+
+export interface Haptics {
+  playFeedback(feedback: HapticFeedback): void;
+}
