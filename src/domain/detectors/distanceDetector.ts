@@ -1,0 +1,51 @@
+import type { Coordinates } from '../coordinates';
+import { convertToCartesian } from './cartesianPosition';
+import type { Detector } from './detector';
+import { createOdometer, type Odometer, type OdometerFix } from './odometer';
+
+const MAX_ACCURACY_M = 50;
+
+/** Receivers can report an accuracy that is smaller than their drift. */
+const MIN_ACCURACY_M = 5;
+
+export interface PositionFix extends Coordinates {
+  /** Radius of uncertainty. Null or negative if the position is invalid. */
+  accuracyM: number | null;
+  /** The receiver's own speed measurement, or null if it has none. */
+  speedMps: number | null;
+  timeMs: number;
+}
+
+export interface DistanceDetector extends Detector<PositionFix> {
+  /** Returns the distance since the first usable fix. */
+  getTravelledM(): number;
+  /** Returns the distance until the next detection. */
+  getRemainingM(): number;
+}
+
+/** Detects each multiple of `distanceM` travelled. A fix that passes several is one detection. */
+export function createDistanceDetector(distanceM: number): DistanceDetector {
+  let odometer: Odometer | null = null;
+  let travelledM = 0;
+
+  return {
+    processSample(fix) {
+      const { accuracyM, speedMps, timeMs } = fix;
+      if (accuracyM === null || accuracyM < 0 || accuracyM > MAX_ACCURACY_M) return false;
+
+      const odometerFix: OdometerFix = {
+        position: convertToCartesian(fix),
+        accuracyM: Math.max(accuracyM, MIN_ACCURACY_M),
+        speedMps,
+        timeMs,
+      };
+      const previousStepCount = Math.floor(travelledM / distanceM);
+      odometer ??= createOdometer(odometerFix);
+      travelledM = odometer.addFix(odometerFix);
+      return Math.floor(travelledM / distanceM) > previousStepCount;
+    },
+    getReading: () => ({ level: (100 * (travelledM % distanceM)) / distanceM, threshold: 100 }),
+    getTravelledM: () => travelledM,
+    getRemainingM: () => distanceM - (travelledM % distanceM),
+  };
+}
