@@ -1,6 +1,7 @@
 /** Cells on each side of the grid. It is square, so rotating a frame only permutes the cells. */
-export const GRID_SIZE = 28;
+export const GRID_SIZE = 25;
 export const GRID_CELL_COUNT = GRID_SIZE * GRID_SIZE;
+export const LUMA_LEVEL_COUNT = 256;
 
 /** The 8-bit Y plane of a camera frame. `bytesPerRow` exceeds `width` if rows are padded. */
 export interface LumaPlane {
