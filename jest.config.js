@@ -2,8 +2,10 @@ const UNTRANSPILED_PACKAGES = [
   '@?react-native',
   '@?expo',
   '@sentry/react-native',
+  'fast-check',
   'immer',
   'lucide-react-native',
+  'pure-rand',
   'react-redux',
   'standard-navigation',
 ];
@@ -22,13 +24,19 @@ const sharedOptions = {
 };
 
 /** Screens and native adapters run once for each phone platform. */
-function createPhoneProject(platform) {
+const PHONE_TESTS = ['<rootDir>/{src,dev,test}/**/*.test.tsx', '<rootDir>/src/native/**/*.test.ts'];
+
+/** The store is the same on both platforms, but some of the fake services import React Native. */
+const STORE_TESTS = ['<rootDir>/{src/store,test}/**/*.test.ts'];
+
+function createPhoneProject(platform, testMatch) {
   return {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-reanimated/jest/resolver',
-    testMatch: ['<rootDir>/{src,dev,test}/**/*.test.tsx', '<rootDir>/src/native/**/*.test.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/helpers/setup.ts'],
+    testMatch,
     transform: {
       '\\.mjs$': 'babel-jest',
       '\\.(md|tflite)$': 'jest-expo/src/preset/assetFileTransformer.js',
@@ -40,12 +48,16 @@ function createPhoneProject(platform) {
 const logicProject = {
   ...sharedOptions,
   displayName: 'logic',
-  testMatch: ['<rootDir>/{src,dev,test}/**/*.test.ts'],
-  testPathIgnorePatterns: ['<rootDir>/src/native/'],
+  testMatch: ['<rootDir>/{src,dev}/**/*.test.ts'],
+  testPathIgnorePatterns: ['<rootDir>/src/(native|store)/'],
 };
 
 module.exports = {
-  projects: [logicProject, createPhoneProject('ios'), createPhoneProject('android')],
+  projects: [
+    logicProject,
+    createPhoneProject('ios', [...PHONE_TESTS, ...STORE_TESTS]),
+    createPhoneProject('android', PHONE_TESTS),
+  ],
   // The first test of a file transpiles the whole app when the cache is cold.
   testTimeout: 180_000,
 };

@@ -9,7 +9,7 @@ const CENTIMETER: Unit = { namePattern: /^(cm|centimet(er|re)s?)$/, size: 0.01 }
 const METER: Unit = { namePattern: /^(m|met(er|re)s?)$/, size: 1 };
 const KILOMETER: Unit = { namePattern: /^(kms?|kilomet(er|re)s?)$/, size: 1000 };
 const INCH: Unit = { namePattern: /^(ins?|inch(es)?|")$/, size: 0.0254 };
-const FOOT: Unit = { namePattern: /^(ft|foot|feet|')$/, size: 0.3048, subunit: INCH };
+const FOOT: Unit = { namePattern: /^(ft|foot|feet|')$/, size: METERS_PER_FOOT, subunit: INCH };
 const YARD: Unit = { namePattern: /^(yds?|yards?)$/, size: 0.9144 };
 const MILE: Unit = { namePattern: /^(mi|miles?)$/, size: 1609.344 };
 

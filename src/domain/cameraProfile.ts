@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { createQuantityField, type Field } from './forms/fields';
+
+export const cameraProfileSchema = z.object({
+  minBulbExposureS: z
+    .number()
+    .min(1 / 8000)
+    .max(30),
+  /** From the end of one exposure until the camera can start the next. */
+  recoveryS: z.number().min(0).max(600),
+  /** A dark frame as long as the exposure follows each long exposure. */
+  hasNoiseReduction: z.boolean(),
+  fileSizeMb: z.number().min(1).max(1000),
+});
+
+export type CameraProfile = z.infer<typeof cameraProfileSchema>;
+
+export const DEFAULT_CAMERA_PROFILE: CameraProfile = {
+  minBulbExposureS: 1 / 20,
+  recoveryS: 0.3,
+  hasNoiseReduction: false,
+  fileSizeMb: 30,
+};
+
+export const CAMERA_PROFILE_FIELDS: Field[] = [
+  createQuantityField(
+    cameraProfileSchema,
+    'minBulbExposureS',
+    'Shortest bulb exposure',
+    'exposure',
+  ),
+  createQuantityField(cameraProfileSchema, 'recoveryS', 'Time between shots', 'seconds'),
+  createQuantityField(cameraProfileSchema, 'fileSizeMb', 'File size', 'megabytes'),
+  { kind: 'switch', key: 'hasNoiseReduction', label: 'Long-exposure noise reduction' },
+];

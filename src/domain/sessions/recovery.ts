@@ -1,0 +1,24 @@
+import type { EndReason, Session } from './session';
+import { isActiveState } from '../protocol/events';
+import type { DeviceStatus } from '../protocol/statusTracker';
+
+/** A base-protocol device sends no session ID, so its session is taken to be the one asked about. */
+export function matchesSessionId({ info }: DeviceStatus, sessionId: string): boolean {
+  return info === null || info.sessionId === sessionId;
+}
+
+/**
+ * Returns why the device no longer has the device-driven `session`, or null if `status` describes
+ * that session, whether active or ended.
+ */
+export function findLossReason(session: Session, status: DeviceStatus): EndReason | null {
+  if (!session.isStartConfirmed) {
+    // Without an ID, an ended state could be the result of an earlier session.
+    const hasStarted = status.info
+      ? matchesSessionId(status, session.id)
+      : isActiveState(status.state);
+    return hasStarted ? null : 'startFailed';
+  }
+  if (status.state === 'idle') return 'deviceRestarted';
+  return matchesSessionId(status, session.id) ? null : 'replaced';
+}

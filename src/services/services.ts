@@ -1,0 +1,41 @@
+import type { ComponentType } from 'react';
+
+import type { AccelerationSample, AudioSamples } from '@/domain/detectors/samples';
+
+import type { AppLifecycle } from './appLifecycle';
+import type { BundledAssets } from './bundledAssets';
+import type { CrashReporter } from './crashReporter';
+import type { DateTimePickerProps } from './dateTimePicker';
+import type { Haptics } from './haptics';
+import type { KeepAwake } from './keepAwake';
+import type { TriggerLink } from './link/triggerLink';
+import type { LocationService } from './location';
+import type { Notifications } from './notifications';
+import type { Permissions } from './permissions';
+import type { PhoneCamera } from './phoneCamera';
+import type { PhotoLibrary } from './photoLibrary';
+import type { ReadingBuffer } from './readingBuffer';
+import type { Sensor } from './sensor';
+import type { Storage } from './storage/storage';
+
+/** Everything that the app needs from outside. The entry point creates it. */
+export interface Services {
+  link: TriggerLink;
+  /** The `sensor` values of the connected device. */
+  deviceReadings: ReadingBuffer<number>;
+  storage: Storage;
+  notifications: Notifications;
+  permissions: Permissions;
+  crashReporter: CrashReporter;
+  appLifecycle: AppLifecycle;
+  haptics: Haptics;
+  keepAwake: KeepAwake;
+  bundledAssets: BundledAssets;
+  microphone: Sensor<AudioSamples>;
+  accelerometer: Sensor<AccelerationSample>;
+  location: LocationService;
+  phoneCamera: PhoneCamera;
+  photoLibrary: PhotoLibrary;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  createId: () => string;
+}

@@ -1,0 +1,25 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { calculatorsSlice } from './calculatorsSlice';
+import { deviceSlice } from './device/deviceSlice';
+import { scanSlice } from './device/scanSlice';
+import { historySlice } from './historySlice';
+import { permissionsSlice } from './permissionsSlice';
+import { presetsSlice } from './presetsSlice';
+import { sessionsSlice } from './sessions/sessionsSlice';
+import { settingsSlice } from './settingsSlice';
+import { storageSlice } from './storage/storageSlice';
+
+export const rootReducer = combineSlices(
+  calculatorsSlice,
+  deviceSlice,
+  historySlice,
+  permissionsSlice,
+  presetsSlice,
+  scanSlice,
+  sessionsSlice,
+  settingsSlice,
+  storageSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;
