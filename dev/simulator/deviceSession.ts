@@ -12,7 +12,7 @@ export interface DeviceSession {
   enterRunning: () => void;
   holdHalfPress: () => void;
   /** `exposureMs` is 0 for a pulse, and Infinity to hold the shutter until the session ends. */
-  takeShot: (exposureMs: number, onExposureEnd?: () => void) => void;
+  scheduleShot: (shot: PlannedShot, onExposureEnd?: () => void) => void;
   /** Ends the session and sends `done`. */
   finish: () => void;
   /** Stops the clock and releases every output, without sending an event. */
@@ -28,6 +28,23 @@ export function createDeviceSession(
   const clock = startSessionClock();
   const shots = createBoundedLog<PlannedShot>();
 
+  function takeShot({ startMs, exposureMs }: PlannedShot, onExposureEnd?: () => void): void {
+    session.enterRunning();
+    const shotCount = store.getSnapshot().shotCount + 1;
+    shots.add({ startMs, exposureMs });
+    store.update({ shotCount, isShutterOpen: exposureMs > 0 });
+    sendEvents([{ ev: 'shot', n: shotCount }]);
+
+    if (exposureMs === 0) {
+      onExposureEnd?.();
+    } else if (exposureMs !== Infinity) {
+      clock.scheduleAt(startMs + exposureMs, () => {
+        store.update({ isShutterOpen: false });
+        onExposureEnd?.();
+      });
+    }
+  }
+
   const session: DeviceSession = {
     clock,
     enterRunning() {
@@ -36,23 +53,8 @@ export function createDeviceSession(
       sendEvents([{ ev: 'state', s: 'running' }]);
     },
     holdHalfPress: () => store.update({ isHalfPressed: true }),
-    takeShot(exposureMs, onExposureEnd) {
-      session.enterRunning();
-      const startMs = clock.getElapsedMs();
-      const shotCount = store.getSnapshot().shotCount + 1;
-      shots.add({ startMs, exposureMs });
-      store.update({ shotCount, isShutterOpen: exposureMs > 0 });
-      sendEvents([{ ev: 'shot', n: shotCount }]);
-
-      if (exposureMs === 0) {
-        onExposureEnd?.();
-      } else if (exposureMs !== Infinity) {
-        clock.scheduleAt(startMs + exposureMs, () => {
-          store.update({ isShutterOpen: false });
-          onExposureEnd?.();
-        });
-      }
-    },
+    scheduleShot: (shot, onExposureEnd) =>
+      clock.scheduleAt(shot.startMs, () => takeShot(shot, onExposureEnd)),
     finish() {
       session.end('done');
       sendEvents([{ ev: 'state', s: 'done' }]);

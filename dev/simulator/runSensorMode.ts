@@ -35,9 +35,9 @@ export function runSensorMode(
     wasPastThreshold = isPast;
     if (!hasCrossed || clock.getElapsedMs() < rearmAtMs) return;
 
-    const shotAtMs = clock.getElapsedMs() + delayMs;
-    rearmAtMs = shotAtMs + rearmMs;
-    clock.scheduleAt(shotAtMs, () => session.takeShot(0));
+    const startMs = clock.getElapsedMs() + delayMs;
+    rearmAtMs = startMs + rearmMs;
+    session.scheduleShot({ startMs, exposureMs: 0 });
   }
 
   function sampleSensor(): void {

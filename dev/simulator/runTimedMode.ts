@@ -11,10 +11,9 @@ import type { DeviceSession } from './deviceSession';
 
 function runPlan(session: DeviceSession, plan: SessionPlan): void {
   function scheduleShot(shotIndex: number): void {
-    const { startMs, exposureMs } = plan.getShot(shotIndex);
     const isLastShot = shotIndex === plan.shotCount - 1;
     const onExposureEnd = isLastShot ? session.finish : () => scheduleShot(shotIndex + 1);
-    session.clock.scheduleAt(startMs, () => session.takeShot(exposureMs, onExposureEnd));
+    session.scheduleShot(plan.getShot(shotIndex), onExposureEnd);
   }
   scheduleShot(0);
 }
@@ -28,9 +27,7 @@ function runDailyTimer(
 
   function scheduleShot(earliestMs: number): void {
     const startMs = earliestMs + calculateNextDailyShotDelayMs(params, wallClockMs + earliestMs);
-    session.clock.scheduleAt(startMs, () =>
-      session.takeShot(exposureMs, () => scheduleShot(startMs + 1)),
-    );
+    session.scheduleShot({ startMs, exposureMs }, () => scheduleShot(startMs + 1));
   }
   scheduleShot(0);
 }
@@ -47,7 +44,7 @@ export function runTimedMode(
   } else if (config.mode === 'dailyTimer') {
     runDailyTimer(session, config.params, wallClockMs);
   } else if (config.mode === 'lock') {
-    session.clock.scheduleAt(0, () => session.takeShot(Infinity));
+    session.scheduleShot({ startMs: 0, exposureMs: Infinity });
   } else if (config.mode === 'focus') {
     session.clock.scheduleAt(0, () => {
       session.enterRunning();
