@@ -62,9 +62,8 @@ export function createSmileClassifier(sensitivity: number): SmileClassifier {
       timeMs - steadySinceMs < BASELINE_WINDOW_MS
         ? broadSmileScore
         : Math.min(broadSmileScore, faintSmileScore + NOISE_MARGIN_FACTOR * change.noise);
-    const minScore = smile?.isConfirmed
-      ? Math.max(faintSmileScore, smile.peakScore * RELEASE_FRACTION)
-      : onsetScore;
+    const releaseScore = (smile?.peakScore ?? 0) * RELEASE_FRACTION;
+    const minScore = Math.max(releaseScore, smile?.isConfirmed ? faintSmileScore : onsetScore);
     const score = calculateSmileScore(change);
     const startMs = smile?.startMs ?? timeMs;
 
