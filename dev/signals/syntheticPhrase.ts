@@ -1,18 +1,20 @@
 import { AUDIO_SAMPLE_RATE_HZ } from '@/domain/detectors/samples';
 
-const DEFAULT_SYLLABLE_COUNT = 5;
-const SYLLABLE_DURATION_S = 0.24;
+const DEFAULT_SYLLABLE_COUNT = 8;
+const SYLLABLE_DURATION_S = 0.16;
 const PEAK_AMPLITUDE = 0.25;
 const LEADING_SILENCE_FRAME_COUNT = 0.3 * AUDIO_SAMPLE_RATE_HZ;
 
 /** Longer than the pause that ends a recording. */
 const TRAILING_SILENCE_FRAME_COUNT = 0.8 * AUDIO_SAMPLE_RATE_HZ;
 
-const FORMANT_BANDWIDTH_HZ = 120;
+const FORMANT_BANDWIDTH_HZ = 80;
+
+/** Wider than those of one voice, so that the phrases differ clearly. */
 const FORMANT_RANGES_HZ = [
-  { min: 280, max: 850 },
-  { min: 900, max: 2300 },
-  { min: 2400, max: 3400 },
+  { min: 250, max: 1100 },
+  { min: 700, max: 2500 },
+  { min: 1800, max: 3700 },
 ];
 const PITCH_RANGE_HZ = { min: 110, max: 130 };
 const DURATION_SCALE_RANGE = { min: 0.9, max: 1.1 };

@@ -1,17 +1,21 @@
+import { FRAME_INTERVAL_MS } from './melAnalyzer';
 import { SUSTAIN_FRAME_COUNT } from './speechLevelTracker';
+import { VOWEL_RANGE_DB } from './syllableCount';
 
 /** Above the minimum, because a microphone can start with digital silence. */
-const NOISE_QUANTILE = 0.2;
+const NOISE_QUANTILE = 0.25;
 
-/** A frame is active if it is this far above the noise and within SPEECH_RANGE_DB of the peak. */
-const ACTIVITY_MARGIN_DB = 6;
-const SPEECH_RANGE_DB = 30;
+/** Minimum levels above the noise: of the loudest vowel, any vowel and a consonant. */
+const PEAK_SNR_DB = 18;
+const VOWEL_SNR_DB = 12;
+const CONSONANT_SNR_DB = 6;
 
-/** The loudest vowel of a usable recording is at least this far above the noise. */
-const MIN_PEAK_SNR_DB = 18;
+/** A consonant before the first vowel or after the last one is within this range of the peak. */
+const CONSONANT_RANGE_DB = 30;
+const MAX_CONSONANT_FRAME_COUNT = 160 / FRAME_INTERVAL_MS;
 
-/** A sound whose peak exceeds its sustained level by more than this is a tap or a click. */
-const MAX_SPEECH_CREST_DB = 12;
+/** A sound that falls by more within SUSTAIN_FRAME_COUNT frames is ringing out, as a tap does. */
+const MAX_SUSTAIN_DECAY_DB = 3;
 
 /** Frame indexes; `end` is exclusive. */
 interface FrameRange {
@@ -19,28 +23,20 @@ interface FrameRange {
   end: number;
 }
 
-/** Returns the highest level that is held for SUSTAIN_FRAME_COUNT frames, or -Infinity. */
-function findSustainedPeakDb(levelsDb: number[]): number {
-  let peakDb = -Infinity;
-  for (let end = SUSTAIN_FRAME_COUNT; end <= levelsDb.length; end++) {
-    peakDb = Math.max(peakDb, Math.min(...levelsDb.slice(end - SUSTAIN_FRAME_COUNT, end)));
-  }
-  return peakDb;
-}
-
-function findRangesAbove(levelsDb: number[], thresholdDb: number): FrameRange[] {
-  const ranges: FrameRange[] = [];
-  levelsDb.forEach((levelDb, index) => {
-    if (levelDb <= thresholdDb) return;
-    const lastRange = ranges.at(-1);
-    if (lastRange?.end === index) lastRange.end++;
-    else ranges.push({ start: index, end: index + 1 });
+/** Returns the level held for SUSTAIN_FRAME_COUNT frames from each frame, or -Infinity. */
+function findSustainedLevelsDb(levelsDb: number[]): number[] {
+  return levelsDb.map((firstDb, index) => {
+    const end = index + SUSTAIN_FRAME_COUNT;
+    const decayDb = firstDb - (levelsDb[end - 1] ?? -Infinity);
+    return decayDb > MAX_SUSTAIN_DECAY_DB ? -Infinity : Math.min(...levelsDb.slice(index, end));
   });
-  return ranges;
 }
 
-function isSustained(levelsDb: number[]): boolean {
-  return Math.max(...levelsDb) - findSustainedPeakDb(levelsDb) <= MAX_SPEECH_CREST_DB;
+/** `outwardLevelsDb` starts next to a vowel and leads away from it. */
+function countConsonantFrames(outwardLevelsDb: number[], minLevelDb: number): number {
+  const candidates = outwardLevelsDb.slice(0, MAX_CONSONANT_FRAME_COUNT);
+  const quietIndex = candidates.findIndex((levelDb) => levelDb < minLevelDb);
+  return quietIndex === -1 ? candidates.length : quietIndex;
 }
 
 export function estimateNoiseLevelDb(levelsDb: number[]): number {
@@ -51,14 +47,18 @@ export function estimateNoiseLevelDb(levelsDb: number[]): number {
 /** Returns the frames from the first to the last speech sound in `levelsDb`, or null if none. */
 export function findSpeechRange(levelsDb: number[]): FrameRange | null {
   const noiseDb = estimateNoiseLevelDb(levelsDb);
-  const peakDb = findSustainedPeakDb(levelsDb);
-  if (peakDb < noiseDb + MIN_PEAK_SNR_DB) return null;
+  const sustainedLevelsDb = findSustainedLevelsDb(levelsDb);
+  const peakDb = Math.max(...sustainedLevelsDb);
+  if (peakDb < noiseDb + PEAK_SNR_DB) return null;
 
-  const thresholdDb = Math.max(noiseDb + ACTIVITY_MARGIN_DB, peakDb - SPEECH_RANGE_DB);
-  const ranges = findRangesAbove(levelsDb, thresholdDb).filter(({ start, end }) =>
-    isSustained(levelsDb.slice(start, end)),
-  );
-  const firstRange = ranges[0];
-  const lastRange = ranges.at(-1);
-  return firstRange && lastRange ? { start: firstRange.start, end: lastRange.end } : null;
+  const minVowelDb = Math.max(noiseDb + VOWEL_SNR_DB, peakDb - VOWEL_RANGE_DB);
+  const vowelFlags = sustainedLevelsDb.map((levelDb) => levelDb >= minVowelDb);
+  const start = vowelFlags.indexOf(true);
+  const end = vowelFlags.lastIndexOf(true) + SUSTAIN_FRAME_COUNT;
+
+  const minConsonantDb = Math.max(noiseDb + CONSONANT_SNR_DB, peakDb - CONSONANT_RANGE_DB);
+  return {
+    start: start - countConsonantFrames(levelsDb.slice(0, start).reverse(), minConsonantDb),
+    end: end + countConsonantFrames(levelsDb.slice(end), minConsonantDb),
+  };
 }

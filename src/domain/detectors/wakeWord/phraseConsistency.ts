@@ -9,14 +9,15 @@ function containsPhrase(inputFrames: Float32Array[], phraseFrames: Float32Array[
   return inputFrames.some((features) => matcher.matchFrame(features) >= threshold);
 }
 
-/** Returns true if `template` resembles each of `earlierTemplates`, or if there are none. */
+/** Returns true if `template` resembles one of `earlierTemplates`, or if there are none. */
 export function isSamePhrase(
   template: PhraseTemplate,
   earlierTemplates: readonly PhraseTemplate[],
 ): boolean {
+  if (earlierTemplates.length === 0) return true;
   const frames = decodePhraseTemplate(template);
   // A part of a phrase matches in one direction only.
   return earlierTemplates
     .map(decodePhraseTemplate)
-    .every((earlier) => containsPhrase(earlier, frames) && containsPhrase(frames, earlier));
+    .some((earlier) => containsPhrase(earlier, frames) && containsPhrase(frames, earlier));
 }

@@ -2,7 +2,7 @@
 const MIN_DIP_DB = 3;
 
 /** A peak further below the loudest one is a consonant or a breath. */
-const VOWEL_RANGE_DB = 20;
+export const VOWEL_RANGE_DB = 20;
 
 /** Counts the peaks in `levelsDb`, which holds one level for each frame of a phrase. */
 export function countSyllables(levelsDb: number[]): number {

@@ -2,19 +2,15 @@ import type { Detector } from '../detector';
 import type { AudioSamples } from '../samples';
 import { createFeatureExtractor } from './featureExtractor';
 import { createMelAnalyzer } from './melAnalyzer';
+import { createPhraseMatcher } from './phraseMatcher';
 import { decodePhraseTemplate, type PhraseTemplate } from './phraseTemplate';
 import { calculateSimilarityThreshold } from './similarityThreshold';
-import { createTemplateMatcher } from './templateMatcher';
 
 /** A peak of similarity lasts a few frames, so the reading decays slowly enough to be seen. */
 const READING_DECAY_PER_FRAME = 0.98;
 
-function calculateMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
-
 /**
- * Detects the end of the phrase of which `templates` are recordings. The reading is the mean
+ * Detects the end of the phrase of which `templates` are recordings. The reading is the
  * similarity to the templates, in percent.
  */
 export function createWakeWordDetector(
@@ -24,17 +20,17 @@ export function createWakeWordDetector(
   if (templates.length === 0) throw new Error('templates must hold at least one PhraseTemplate');
 
   const decodedTemplates = templates.map(decodePhraseTemplate);
-  const meanFrameCount = calculateMean(decodedTemplates.map((frames) => frames.length));
+  const meanFrameCount = decodedTemplates.flat().length / templates.length;
   const threshold = calculateSimilarityThreshold(meanFrameCount, sensitivity);
   const extractor = createFeatureExtractor();
-  let matchers = decodedTemplates.map(createTemplateMatcher);
+  let matcher = createPhraseMatcher(decodedTemplates);
   let previousSimilarity = -Infinity;
   let heldSimilarity = 0;
   let isDetected = false;
 
   const analyzer = createMelAnalyzer((bandPowers) => {
     const features = extractor.extractFeatures(bandPowers);
-    const similarity = calculateMean(matchers.map((matcher) => matcher.matchFrame(features)));
+    const similarity = matcher.matchFrame(features);
     heldSimilarity = Math.max(similarity, heldSimilarity * READING_DECAY_PER_FRAME);
 
     const hasPeaked = previousSimilarity >= threshold && similarity < previousSimilarity;
@@ -43,7 +39,7 @@ export function createWakeWordDetector(
 
     isDetected = true;
     // The remaining alignments belong to the same utterance, and would detect it again.
-    matchers = decodedTemplates.map(createTemplateMatcher);
+    matcher = createPhraseMatcher(decodedTemplates);
     previousSimilarity = -Infinity;
   });
 
