@@ -60,6 +60,8 @@ export function createFakeServices({
     permissions: createFakePermissions(),
     crashReporter: createFakeCrashReporter(),
     appLifecycle: createFakeAppLifecycle(),
+    // A browser has no system appearance to set.
+    systemAppearance: { setColorScheme: () => undefined },
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
     bundledAssets: {

@@ -1,8 +1,9 @@
 import { isPhoneMode, type ModeConfig, modeConfigSchema } from '@/domain/modes/modes';
 import { hasSensorReadings } from '@/domain/modes/sensorThreshold';
 import type { PlannedShot } from '@/domain/modes/sessionPlan';
-import { type ConfigureCommand, getWallClockMs } from '@/domain/protocol/commands';
+import type { ConfigureCommand } from '@/domain/protocol/commands';
 import { type DeviceEvent, isActiveState } from '@/domain/protocol/events';
+import { getWallClockMs } from '@/domain/time';
 
 import { createDeviceSession, type DeviceSession } from './deviceSession';
 import type { ReceivedCommand } from './parseCommand';

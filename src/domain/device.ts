@@ -8,6 +8,11 @@ export const irBrandSchema = z.enum(['canon', 'nikon', 'sony', 'olympus', 'penta
 export type OutputMethod = z.infer<typeof outputMethodSchema>;
 export type IrBrand = z.infer<typeof irBrandSchema>;
 
+export const OUTPUT_METHOD_OPTIONS: Option<OutputMethod>[] = [
+  { value: 'cable', label: 'Cable' },
+  { value: 'ir', label: 'Infrared' },
+];
+
 export const IR_BRAND_OPTIONS: Option<IrBrand>[] = [
   { value: 'canon', label: 'Canon' },
   { value: 'nikon', label: 'Nikon' },

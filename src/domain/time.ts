@@ -4,3 +4,8 @@ export const SECONDS_PER_DAY = 86_400;
 export function convertToMs(durationS: number): number {
   return Math.round(durationS * 1000);
 }
+
+/** Returns what the phone's wall clock shows at `timeMs`, as if that reading were UTC. */
+export function getWallClockMs(timeMs: number): number {
+  return timeMs - new Date(timeMs).getTimezoneOffset() * 60_000;
+}

@@ -17,6 +17,7 @@ import type { PhotoLibrary } from './photoLibrary';
 import type { ReadingBuffer } from './readingBuffer';
 import type { Sensor } from './sensor';
 import type { Storage } from './storage/storage';
+import type { SystemAppearance } from './systemAppearance';
 
 /** Everything that the app needs from outside. The entry point creates it. */
 export interface Services {
@@ -28,6 +29,7 @@ export interface Services {
   permissions: Permissions;
   crashReporter: CrashReporter;
   appLifecycle: AppLifecycle;
+  systemAppearance: SystemAppearance;
   haptics: Haptics;
   keepAwake: KeepAwake;
   bundledAssets: BundledAssets;

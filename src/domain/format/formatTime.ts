@@ -8,11 +8,20 @@ export function formatTimeOfDay(timeMs: number): string {
   return `${formatTwoDigits(date.getHours())}:${formatTwoDigits(date.getMinutes())}`;
 }
 
-/** "19:30" on the day of `nowMs`, "9 Jan 19:30" in its year, otherwise "9 Jan 2026 19:30". */
-export function formatDateTime(timeMs: number, nowMs: number): string {
+function formatDayOfYear(timeMs: number): string {
   const date = new Date(timeMs);
-  const now = new Date(nowMs);
-  if (date.toDateString() === now.toDateString()) return formatTimeOfDay(timeMs);
-  const year = date.getFullYear() === now.getFullYear() ? '' : ` ${date.getFullYear()}`;
-  return `${date.getDate()} ${MONTH_NAMES[date.getMonth()]}${year} ${formatTimeOfDay(timeMs)}`;
+  return `${date.getDate()} ${MONTH_NAMES[date.getMonth()]}`;
+}
+
+/** "9 Jan 2027" in the phone's time zone. */
+export function formatDate(timeMs: number): string {
+  return `${formatDayOfYear(timeMs)} ${new Date(timeMs).getFullYear()}`;
+}
+
+/** "19:30" on the day of `nowMs`, otherwise "9 Jan 19:30". */
+export function formatDateTime(timeMs: number, nowMs: number): string {
+  const isToday = formatDate(timeMs) === formatDate(nowMs);
+  return isToday
+    ? formatTimeOfDay(timeMs)
+    : `${formatDayOfYear(timeMs)} ${formatTimeOfDay(timeMs)}`;
 }

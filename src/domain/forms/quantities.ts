@@ -71,6 +71,7 @@ const QUANTITIES = {
     steps: steps.FOCAL_LENGTH_STEPS,
   },
   distance: createDistanceQuantity('metric', 'm', 1),
+  circleOfConfusion: createDecimalQuantity('mm', steps.CIRCLE_OF_CONFUSION_STEPS),
   megabytes: createDecimalQuantity('MB', steps.ROUND_NUMBER_STEPS),
 } satisfies Record<string, Quantity>;
 

@@ -75,3 +75,7 @@ export const DISTANCE_STEPS = [
   ...[0.2, 0.3, 0.5, 0.7, 1, 1.5, 2, 2.5],
   ...ROUND_NUMBER_STEPS.filter((value) => value >= 3),
 ];
+
+export const CIRCLE_OF_CONFUSION_STEPS = createRange(1, 100, 1).map(
+  (micrometers) => micrometers / 1000,
+);

@@ -1,4 +1,4 @@
-import { type Units } from '@/domain/units';
+import { METERS_PER_FOOT, type Units } from '@/domain/units';
 
 import { normalizeText } from './normalizeText';
 import { parseQuantity, type Unit } from './parseQuantity';

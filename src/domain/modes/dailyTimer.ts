@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createQuantityField } from '../forms/fields';
-import { convertToMs, SECONDS_PER_DAY } from '../time';
+import { convertToMs, getWallClockMs, SECONDS_PER_DAY } from '../time';
 import { defineMode } from './defineMode';
 
 const timeOfDaySchema = z.iso.time({ precision: -1 });
@@ -44,6 +44,20 @@ export function calculateNextDailyShotDelayMs(params: DailyTimerParams, clockMs:
   const sinceStartMs = (clockMs - convertToMs(getSecondOfDay(params.startTime)) + dayMs) % dayMs;
   const shotIndex = Math.ceil(sinceStartMs / intervalMs);
   return (shotIndex < countDailyShots(params) ? shotIndex * intervalMs : dayMs) - sinceStartMs;
+}
+
+/**
+ * The device's clock is set from the phone at `startedAt` and knows no daylight saving time, so
+ * the offset of that moment applies for the whole session.
+ */
+export function findNextDailyShotTime(
+  params: DailyTimerParams,
+  nowMs: number,
+  startedAt = nowMs,
+): number {
+  return (
+    nowMs + calculateNextDailyShotDelayMs(params, getWallClockMs(startedAt) + nowMs - startedAt)
+  );
 }
 
 export const DAILY_TIMER_MODE = defineMode({

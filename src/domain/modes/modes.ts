@@ -46,3 +46,8 @@ export function createConfig(
     outputTarget,
   });
 }
+
+/** Every config has passed its schema, which fixes the order of its keys. */
+export function areConfigsEqual(first: ModeConfig, second: ModeConfig | null): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}

@@ -46,7 +46,7 @@ export function calculateRampExposureS(
 export const TIMELAPSE_MODE = defineMode({
   mode: 'timelapse',
   title: 'Timelapse',
-  summary: 'Shoots at a steady interval, for clouds, crowds and sunsets.',
+  summary: 'Shoots at a steady interval, to speed up time.',
   paramsSchema: timelapseSchema,
   defaultParams: { startDelayS: 0, intervalS: 5, shots: 300, bulbRamp: null, notifyEnd: true },
   fields: [

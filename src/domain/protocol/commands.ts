@@ -1,6 +1,7 @@
 import type { IrBrand, OutputMethod } from '../device';
 import type { OutputTarget } from '../modes/defineMode';
 import type { ModeConfig } from '../modes/modes';
+import { getWallClockMs } from '../time';
 
 export interface ConfigureCommand {
   op: 'configure';
@@ -21,11 +22,6 @@ export type Command =
 
 export function encodeCommand(command: Command): Uint8Array {
   return new TextEncoder().encode(`${JSON.stringify(command)}\n`);
-}
-
-/** Returns what the phone's wall clock shows at `timeMs`, as if that reading were UTC. */
-export function getWallClockMs(timeMs: number): number {
-  return timeMs - new Date(timeMs).getTimezoneOffset() * 60_000;
 }
 
 export function formatLocalTime(timeMs: number): string {

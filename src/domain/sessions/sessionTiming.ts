@@ -3,7 +3,7 @@ import type { ModeConfig } from '../modes/modes';
 import { hasSensorReadings } from '../modes/sensorThreshold';
 import { planSession } from '../modes/sessionPlan';
 
-const LONG_SESSION_MS = 5 * 60_000;
+export const LONG_SESSION_MS = 5 * 60_000;
 
 const EVENT_GRACE_MS = 2000;
 const MIN_SILENCE_TIMEOUT_MS = 3000;

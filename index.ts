@@ -1,0 +1,4 @@
+import { createNativeServices } from '@/native/createNativeServices';
+import { registerApp } from '@/registerApp';
+
+registerApp(createNativeServices());

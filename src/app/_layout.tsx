@@ -1,0 +1,3 @@
+export { RootLayout as default } from '@/screens/navigation/RootLayout';
+
+export const unstable_settings = { anchor: '(tabs)' };

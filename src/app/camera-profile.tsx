@@ -1,0 +1,1 @@
+export { CameraProfileScreen as default } from '@/screens/settings/CameraProfileScreen';

@@ -1,0 +1,1 @@
+export { EditPresetScreen as default } from '@/screens/presets/EditPresetScreen';

@@ -1,0 +1,1 @@
+export { SetupRoute as default } from '@/screens/setup/SetupRoute';

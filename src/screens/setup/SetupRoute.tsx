@@ -1,0 +1,14 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { isMode, isReleaseMode } from '@/domain/modes/modes';
+
+import { ModeSetupScreen } from './ModeSetupScreen';
+import { ShutterScreen } from '../shutter/ShutterScreen';
+
+/** `key` gives each mode a form of its own when the route parameter changes. */
+export function SetupRoute(): ReactElement {
+  const { mode } = useLocalSearchParams<{ mode: string }>();
+  if (isReleaseMode(mode)) return <ShutterScreen key={mode} mode={mode} />;
+  return isMode(mode) ? <ModeSetupScreen key={mode} mode={mode} /> : <Redirect href="/modes" />;
+}
