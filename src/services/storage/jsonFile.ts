@@ -15,7 +15,7 @@ export interface LoadResult<Data> {
 }
 
 export interface JsonFile<Data> {
-  /** Never rejects. Call it once, before the first save. */
+  /** Never rejects. Call it before the first save. */
   load(): Promise<LoadResult<Data>>;
   /** Resolves when `data`, or data from a later call, is on disk. */
   save(data: Data): Promise<void>;
@@ -33,11 +33,12 @@ export function createJsonFile<Data extends object>(
   const temporaryName = `${fileName}.tmp`;
   const backupName = `${fileName}.bak`;
   const mutex = new Mutex();
-  /** Moves that the load found necessary. No save proceeds before they have succeeded. */
-  const pendingMoves = new Map<string, string>();
-  let nextBackupName = backupName;
+  /** Moves that a load or a failed save left to do. No save proceeds before they have succeeded. */
+  const pendingMoves = new Set<() => Promise<void>>();
+  let isMainPartlyInvalid = false;
   let latestData = format.defaultData;
   let savedData: Data | null = null;
+  let queuedSave: Promise<void> | null = null;
 
   async function readDocument(name: string): Promise<ParsedDocument<Data>> {
     try {
@@ -49,41 +50,49 @@ export function createJsonFile<Data extends object>(
     }
   }
 
+  async function preserveFile(name: string): Promise<void> {
+    let index = 1;
+    while (await fileSystem.hasFile(`${name}.preserved-${index}`)) index++;
+    await fileSystem.moveFile(name, `${name}.preserved-${index}`);
+  }
+
   async function applyPendingMoves(): Promise<void> {
-    for (const [sourceName, targetName] of pendingMoves) {
-      await fileSystem.moveFile(sourceName, targetName);
-      pendingMoves.delete(sourceName);
+    for (const applyMove of pendingMoves) {
+      await applyMove();
+      pendingMoves.delete(applyMove);
     }
   }
 
   async function writeDocument(data: Data): Promise<void> {
     if (data === savedData) return;
+    savedData = null;
     await applyPendingMoves();
     await fileSystem.writeText(temporaryName, JSON.stringify({ version: format.version, ...data }));
-    if (await fileSystem.hasFile(fileName)) await fileSystem.moveFile(fileName, nextBackupName);
-    nextBackupName = backupName;
-    pendingMoves.set(temporaryName, fileName);
+    // A partly invalid file moves aside only now that its valid records have been written again.
+    if (isMainPartlyInvalid) await preserveFile(fileName);
+    else if (await fileSystem.hasFile(fileName)) await fileSystem.moveFile(fileName, backupName);
+    isMainPartlyInvalid = false;
+    pendingMoves.add(() => fileSystem.moveFile(temporaryName, fileName));
     await applyPendingMoves();
     savedData = data;
   }
 
   async function loadDocument(): Promise<LoadResult<Data>> {
     const result: LoadResult<Data> = { data: format.defaultData, problem: null };
+    pendingMoves.clear();
     for (const name of [fileName, temporaryName, backupName]) {
       const { data, problem } = await readDocument(name);
-      const preservedName = `${name}.preserved-${Date.now()}`;
       result.problem ??= problem;
       if (data === null) {
-        if (problem) pendingMoves.set(name, preservedName);
+        if (problem) pendingMoves.add(() => preserveFile(name));
         continue;
       }
       result.data = data;
-      if (name !== fileName) pendingMoves.set(name, fileName);
-      // A partly invalid file moves aside only after its valid records have been written again.
-      if (problem) nextBackupName = preservedName;
+      if (name !== fileName) pendingMoves.add(() => fileSystem.moveFile(name, fileName));
+      isMainPartlyInvalid = problem !== null;
       break;
     }
-    const repair = nextBackupName === backupName ? applyPendingMoves() : writeDocument(result.data);
+    const repair = isMainPartlyInvalid ? writeDocument(result.data) : applyPendingMoves();
     // The next save repeats a repair that fails here, and reports its error.
     await Promise.allSettled([repair]);
     return result;
@@ -93,7 +102,12 @@ export function createJsonFile<Data extends object>(
     load: () => mutex.runExclusive(loadDocument),
     save(data) {
       latestData = data;
-      return mutex.runExclusive(() => writeDocument(latestData));
+      // Calls share one queued write, so changes that outpace the disk build no backlog.
+      queuedSave ??= mutex.runExclusive(() => {
+        queuedSave = null;
+        return writeDocument(latestData);
+      });
+      return queuedSave;
     },
   };
 }

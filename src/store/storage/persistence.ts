@@ -53,7 +53,9 @@ export function loadDocuments(): AppThunk<Promise<void>> {
 export function loadHistory(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (getState().storage.isHistoryLoaded) return;
-    dispatch(historyLoaded(await dispatch(loadDocument('history'))));
+    const history = await dispatch(loadDocument('history'));
+    // A concurrent call may have finished first, and History may have gained entries since.
+    if (!getState().storage.isHistoryLoaded) dispatch(historyLoaded(history));
   };
 }
 
