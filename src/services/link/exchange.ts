@@ -37,7 +37,7 @@ interface ReplyMatcher {
 
 /** Pairs one request at a time with its reply, for the connection that `signal` closes. */
 export function createReplyMatcher(
-  sendCommand: (command: Command) => Promise<void>,
+  sendCommand: (command: Command, onLastPacket?: () => void) => Promise<void>,
   signal: AbortSignal,
 ): ReplyMatcher {
   const tracker = createStatusTracker();
@@ -46,6 +46,7 @@ export function createReplyMatcher(
     resolve: (reply: DeviceEvent | null) => void;
   } | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let isFirstStatus = true;
 
   function finishRequest(reply: DeviceEvent | null): void {
     clearTimeout(timer);
@@ -55,14 +56,20 @@ export function createReplyMatcher(
 
   signal.addEventListener('abort', () => finishRequest(null));
 
-  /** Resolves to null on a timeout. The reply can arrive before the write is confirmed. */
+  /** Resolves to null on a timeout. */
   async function sendRequest(
     commands: Command[],
     isReply: ReplyPredicate,
   ): Promise<DeviceEvent | null> {
     const reply = await new Promise<DeviceEvent | null>((resolve, reject) => {
-      pendingRequest = { isReply, resolve };
-      Promise.all(commands.map(sendCommand)).then(() => {
+      // The reply cannot precede the last packet, but it can precede that packet's confirmation.
+      function expectReply(): void {
+        pendingRequest = { isReply, resolve };
+      }
+      const writes = commands.map((command) =>
+        sendCommand(command, command === commands.at(-1) ? expectReply : undefined),
+      );
+      Promise.all(writes).then(() => {
         if (pendingRequest?.resolve !== resolve) return;
         timer = setTimeout(() => finishRequest(null), REPLY_TIMEOUT_MS);
       }, reject);
@@ -71,18 +78,26 @@ export function createReplyMatcher(
     return reply;
   }
 
+  async function requestStatusWithRetries(expectsInfo: boolean): Promise<DeviceStatus> {
+    for (let attemptIndex = 0; attemptIndex < STATUS_ATTEMPT_COUNT; attemptIndex++) {
+      const reply = await sendRequest([{ op: 'status' }], (_, replyKind) =>
+        expectsInfo ? replyKind === 'extended' : replyKind !== null,
+      );
+      if (reply) return tracker.getStatus();
+    }
+    throw new LinkError(
+      'notAnswering',
+      `status reply timed out ${STATUS_ATTEMPT_COUNT} times after timeoutMs=${REPLY_TIMEOUT_MS}`,
+    );
+  }
+
   const exchange: Exchange = {
     async requestStatus(expectsInfo) {
-      for (let attemptIndex = 0; attemptIndex < STATUS_ATTEMPT_COUNT; attemptIndex++) {
-        const reply = await sendRequest([{ op: 'status' }], (_, replyKind) =>
-          expectsInfo ? replyKind === 'extended' : replyKind !== null,
-        );
-        if (reply) return tracker.getStatus();
-      }
-      throw new LinkError(
-        'notAnswering',
-        `status reply timed out ${STATUS_ATTEMPT_COUNT} times after timeoutMs=${REPLY_TIMEOUT_MS}`,
-      );
+      const status = await requestStatusWithRetries(expectsInfo);
+      // Notifications can begin partway through the first reply, which then lacks its `info`.
+      const isPossiblyTruncated = isFirstStatus && status.info === null;
+      isFirstStatus = false;
+      return isPossiblyTruncated ? requestStatusWithRetries(expectsInfo) : status;
     },
     async startMode(commands) {
       const reply = await sendRequest(

@@ -55,12 +55,10 @@ export async function openTriggerConnection(
     onError(error);
   }
 
-  async function sendCommand(command: Command): Promise<void> {
+  async function sendCommand(command: Command, onLastPacket?: () => void): Promise<void> {
+    const maxWaitMs = command.op === 'fire' ? MAX_FIRE_WAIT_MS : Infinity;
     try {
-      await writeMessage(
-        encodeCommand(command),
-        command.op === 'fire' ? MAX_FIRE_WAIT_MS : Infinity,
-      );
+      await writeMessage(encodeCommand(command), { maxWaitMs, onLastPacket });
     } catch (error) {
       handleFailure(error);
       throw error;
