@@ -1,5 +1,5 @@
 import type { EndReason, Session } from './session';
-import { isActiveState } from '../protocol/events';
+import { type DeviceEvent, isActiveState } from '../protocol/events';
 import type { DeviceStatus } from '../protocol/statusTracker';
 
 /** A base-protocol device sends no session ID, so its session is taken to be the one asked about. */
@@ -21,4 +21,22 @@ export function findLossReason(session: Session, status: DeviceStatus): EndReaso
   }
   if (status.state === 'idle') return 'deviceRestarted';
   return matchesSessionId(status, session.id) ? null : 'replaced';
+}
+
+/**
+ * Returns true if `event` may describe something other than the running `session`, or would end it
+ * with a count that a lost `shot` has left too low. Only a `status` reply can settle either.
+ */
+export function needsVerification(session: Session, event: DeviceEvent): boolean {
+  switch (event.ev) {
+    case 'info':
+      return event.sessionId !== session.id;
+    case 'shot':
+      return event.n < session.shotsTaken;
+    case 'state':
+      if (event.s === 'done') return session.shotsTaken !== session.shotsPlanned;
+      return event.s === 'stopped' ? session.isStopRequested : event.s === 'idle';
+    default:
+      return false;
+  }
 }

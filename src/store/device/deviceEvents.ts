@@ -1,5 +1,6 @@
 import type { Device } from '@/domain/device';
 import { type DeviceEvent, isActiveState } from '@/domain/protocol/events';
+import { needsVerification } from '@/domain/sessions/recovery';
 
 import type { RootState } from '../rootReducer';
 import { applyDeviceState } from '../sessions/reconcileSession';
@@ -28,6 +29,10 @@ function applyEvent(
   return (dispatch, getState) => {
     const state = getState();
     const liveSession = selectLiveSession(state);
+    if (liveSession && needsVerification(liveSession, event)) {
+      dispatch(connectionUpdated({ liveSessionId: null }));
+      return true;
+    }
     switch (event.ev) {
       case 'info': {
         const outputMethod = device.outputMethod ?? event.outputMethod;
@@ -85,11 +90,6 @@ export function subscribeToDevice(): AppThunk {
     });
 
     link.onError((error) => {
-      // A dropped line can have been the last `shot`, so later events alone are not to be trusted.
-      if (selectLiveSession(getState())) {
-        dispatch(connectionUpdated({ liveSessionId: null }));
-        void requestStatus();
-      }
       const nowMs = performance.now();
       if (nowMs - (lastReportTimes.get(error.code) ?? -Infinity) < MIN_REPORT_INTERVAL_MS) return;
       lastReportTimes.set(error.code, nowMs);

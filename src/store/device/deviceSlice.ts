@@ -63,6 +63,7 @@ export const deviceSlice = createSlice({
     },
     deviceForgotten(state, { payload: deviceId }: PayloadAction<string>) {
       state.devices = state.devices.filter(({ id }) => id !== deviceId);
+      if (state.selectedDeviceId === deviceId) state.selectedDeviceId = null;
     },
     deviceUpdated(state, { payload }: PayloadAction<Partial<Device> & { id: string }>) {
       const device = state.devices.find(({ id }) => id === payload.id);

@@ -33,7 +33,11 @@ function applyStatus(
       dispatch(deviceUpdated({ id: device.id, cleanupSessionId: null }));
 
     const isForeign = isActive && !isLive && !isAppDriven;
-    if (isForeign && session) dispatch(endSession(session.id, 'replaced'));
+    // An app-driven session would fire into the foreign one, even if it began after the request.
+    const deviceSession = selectDeviceSession(getState());
+    if (isForeign && deviceSession && deviceSession.kind !== 'device') {
+      dispatch(endSession(deviceSession.id, 'replaced'));
+    }
     dispatch(
       connectionUpdated({
         status: 'connected',

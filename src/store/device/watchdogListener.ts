@@ -2,15 +2,17 @@ import { calculateSilenceTimeoutMs } from '@/domain/sessions/sessionTiming';
 
 import { selectLiveSession } from '../sessions/sessionSelectors';
 import type { StartListening } from '../storeTypes';
+import { selectIsConnected } from './deviceSelectors';
 import { synchronizeDevice } from './synchronizeDevice';
 
-/** A device need not send `battery` unasked, so a running session asks at least this often. */
-const BATTERY_POLL_INTERVAL_MS = 5 * 60_000;
+/** A device need not send `battery` unasked, and nothing else reveals the loss of an unplanned event. */
+const POLL_INTERVAL_MS = 60_000;
 
-/** Sends `status` when the live session's next event is overdue. */
+/** Sends `status` when the live session's next event is overdue, and otherwise at an interval. */
 export function addWatchdogListener(startListening: StartListening): void {
   startListening({
     predicate: (_, state, previous) =>
+      selectIsConnected(state) !== selectIsConnected(previous) ||
       selectLiveSession(state)?.id !== selectLiveSession(previous)?.id,
     async effect(
       _,
@@ -18,20 +20,21 @@ export function addWatchdogListener(startListening: StartListening): void {
     ) {
       cancelActiveListeners();
       let sinceStatusMs = 0;
-      let session = selectLiveSession(getState());
-      while (session) {
+      while (selectIsConnected(getState())) {
+        const session = selectLiveSession(getState());
         const readingCount = deviceReadings.getTotalCount();
-        const timeoutMs = calculateSilenceTimeoutMs(session, Date.now());
+        const timeoutMs = session
+          ? calculateSilenceTimeoutMs(session, Date.now())
+          : POLL_INTERVAL_MS;
         await delay(timeoutMs);
         sinceStatusMs += timeoutMs;
         const isSilent =
-          selectLiveSession(getState())?.shotsTaken === session.shotsTaken &&
+          selectLiveSession(getState())?.shotsTaken === session?.shotsTaken &&
           deviceReadings.getTotalCount() === readingCount;
-        if (isSilent || sinceStatusMs >= BATTERY_POLL_INTERVAL_MS) {
+        if (isSilent || sinceStatusMs >= POLL_INTERVAL_MS) {
           sinceStatusMs = 0;
           await dispatch(synchronizeDevice());
         }
-        session = selectLiveSession(getState());
       }
     },
   });

@@ -11,10 +11,13 @@ import { sessionsArchived } from './sessionsSlice';
  */
 export function archiveEndedSessions(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    if (!getState().storage.isHistoryLoaded || getState().sessions.every(isSessionActive)) return;
+    const { storage, sessions: savedSessions } = getState();
+    if (!storage.isHistoryLoaded || savedSessions.every(isSessionActive)) return;
     // Otherwise a crash could leave a session both ended in History and active in the devices file.
     await dispatch(saveDocument('devices'));
-    const endedSessions = getState().sessions.filter((session) => !isSessionActive(session));
+    const endedSessions = getState().sessions.filter(
+      (session) => !isSessionActive(session) && savedSessions.includes(session),
+    );
     dispatch(
       historyEntriesUpserted(endedSessions.filter(({ kind }) => kind !== 'calibration').reverse()),
     );

@@ -66,11 +66,12 @@ export function addNotificationListeners(startListening: StartListening): void {
     },
   });
 
-  // An alarm that was set before the permission was granted stays inexact until it is set again.
   startListening({
     predicate: (_, state, previous) =>
-      selectIsPermissionDenied(previous, 'exactAlarms') &&
-      !selectIsPermissionDenied(state, 'exactAlarms'),
+      (previous.settings.notifyEnd && !state.settings.notifyEnd) ||
+      // An alarm that was set before the permission was granted stays inexact until it is set again.
+      (selectIsPermissionDenied(previous, 'exactAlarms') &&
+        !selectIsPermissionDenied(state, 'exactAlarms')),
     async effect(_, { dispatch, getState }) {
       for (const { id } of selectActiveSessions(getState())) {
         await mutex.runExclusive(() => dispatch(replaceEndNotification(id)));

@@ -5,11 +5,16 @@ import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../storeTypes';
 import { configureOutput, countShot } from './appDrivenCommands';
 import { beginSession, endSession } from './sessionLifecycle';
-import { selectActiveSessions, selectIsSessionConnected } from './sessionSelectors';
+import {
+  selectActiveSessions,
+  selectDeviceSession,
+  selectIsSessionConnected,
+} from './sessionSelectors';
 import { sessionUpdated } from './sessionsSlice';
 
 function selectSingleShotRun(state: RootState): Session | undefined {
-  return selectActiveSessions(state).find(({ kind }) => kind === 'singleShots');
+  const session = selectDeviceSession(state);
+  return session?.kind === 'singleShots' ? session : undefined;
 }
 
 function beginSingleShotRun(): AppThunk<Session | null> {
@@ -33,10 +38,11 @@ export function fireSingleShot(): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Ends the current run, which becomes one History entry. */
+/** Ends the current run of each device, which becomes one History entry. */
 export function endSingleShotRun(): AppThunk {
   return (dispatch, getState) => {
-    const session = selectSingleShotRun(getState());
-    if (session) dispatch(endSession(session.id, 'completed', session.confirmedAt));
+    for (const { id, kind, confirmedAt } of selectActiveSessions(getState())) {
+      if (kind === 'singleShots') dispatch(endSession(id, 'completed', confirmedAt));
+    }
   };
 }

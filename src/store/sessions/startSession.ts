@@ -9,6 +9,7 @@ import type { AppThunk } from '../storeTypes';
 import { confirmSession } from './reconcileSession';
 import { createStartCommands } from './sessionCommands';
 import { beginSession, endSession } from './sessionLifecycle';
+import { selectActiveSessionById } from './sessionSelectors';
 
 /** Sends `start` once. If the connection closes before the outcome is known, `status` decides. */
 function sendStart(session: Session): AppThunk<Promise<void>> {
@@ -17,7 +18,8 @@ function sendStart(session: Session): AppThunk<Promise<void>> {
     await link.runExchange(async (exchange) => {
       // A failed save is shown, but does not cost the shoot: the device runs without the phone.
       await dispatch(saveDocument('devices'));
-      if (getState().device.connection.foreignSession) return;
+      const hasEnded = selectActiveSessionById(getState(), session.id) === undefined;
+      if (hasEnded || getState().device.connection.foreignSession) return;
       isSent = true;
       const result = await exchange.startMode(
         createStartCommands(getState(), session, session.config),

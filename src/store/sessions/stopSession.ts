@@ -1,3 +1,4 @@
+import { selectDeviceById } from '../device/deviceSelectors';
 import { deviceUpdated } from '../device/deviceSlice';
 import { synchronizeInExchange } from '../device/synchronizeDevice';
 import type { AppThunk } from '../storeTypes';
@@ -34,7 +35,13 @@ export function abandonSession(id: string): AppThunk {
   return (dispatch, getState) => {
     const session = selectActiveSessionById(getState(), id);
     if (!session?.deviceId) return;
-    dispatch(deviceUpdated({ id: session.deviceId, cleanupSessionId: id }));
+    // While an earlier cleanup is pending, this session's `start` has not been sent.
+    if (
+      session.kind === 'device' &&
+      !selectDeviceById(getState(), session.deviceId)?.cleanupSessionId
+    ) {
+      dispatch(deviceUpdated({ id: session.deviceId, cleanupSessionId: id }));
+    }
     dispatch(endSession(id, 'abandoned', session.confirmedAt));
   };
 }
