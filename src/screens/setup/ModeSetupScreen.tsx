@@ -5,8 +5,8 @@ import { ButtonRow } from '@/ui/ButtonRow';
 
 import { ModeFields } from './ModeFields';
 import { OutputSection } from './OutputSection';
-import { PlanSection } from './PlanSection';
 import { useRememberedModeForm } from './useModeForm';
+import { PlanSection } from '../plan/PlanSection';
 import { SavePresetButton } from '../presets/SavePresetButton';
 import { HelpButton } from '../shared/HelpButton';
 import { StackScreen } from '../shared/StackScreen';
