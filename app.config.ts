@@ -43,6 +43,7 @@ const config: ExpoConfig = {
       'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   plugins: [
@@ -108,6 +109,7 @@ const config: ExpoConfig = {
     ['expo-sensors', { motionPermission: false }],
     // Native initialization would start Sentry before the user's consent is known.
     ['@sentry/react-native/expo', { useNativeInit: false, disableAutoUpload: true }],
+    './plugins/withoutNativeSentryEvents',
   ],
 };
 

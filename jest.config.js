@@ -1,7 +1,7 @@
 const UNTRANSPILED_PACKAGES = [
   '@?react-native',
   '@?expo',
-  '@sentry/react-native',
+  '@sentry',
   'fast-check',
   'immer',
   'lucide-react-native',
