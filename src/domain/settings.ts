@@ -5,6 +5,8 @@ import { cameraProfileSchema, DEFAULT_CAMERA_PROFILE } from './cameraProfile';
 import { phraseTemplateSchema } from './detectors/wakeWord/phraseTemplate';
 import { irBrandSchema } from './device';
 
+export const CLIP_FRAME_RATES = [24, 25, 30] as const;
+
 export const settingsSchema = z.object({
   units: z.enum(['metric', 'imperial']),
   notifyEnd: z.boolean(),
@@ -19,6 +21,7 @@ export const settingsSchema = z.object({
   /** Overrides `theme`, which applies again when this is switched off. */
   isNightTheme: z.boolean(),
   cameraProfile: cameraProfileSchema,
+  clipFps: z.literal(CLIP_FRAME_RATES),
   phraseTemplates: z.array(phraseTemplateSchema),
 });
 
@@ -35,5 +38,6 @@ export const DEFAULT_SETTINGS: Settings = {
   theme: 'dark',
   isNightTheme: false,
   cameraProfile: DEFAULT_CAMERA_PROFILE,
+  clipFps: 24,
   phraseTemplates: [],
 };
