@@ -1,14 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderConnectedApp } from '@test/helpers/renderApp';
-import { advanceTime, fillFields, pressButton } from '@test/helpers/userActions';
+import { renderRunningSession } from '@test/helpers/renderApp';
+import { advanceTime } from '@test/helpers/userActions';
 
-async function startTimelapse() {
-  const app = await renderConnectedApp();
-  await pressButton('Timelapse');
-  await fillFields({ 'Start delay': '2', Interval: '5', Shots: '10' });
-  await pressButton('Start');
-  return app;
+function startTimelapse() {
+  return renderRunningSession('Timelapse', { 'Start delay': '2', Interval: '5', Shots: '10' });
 }
 
 describe('acceptance check 3: a timelapse of 2 s delay, 5 s interval and 10 shots', () => {

@@ -7,7 +7,7 @@ import { type AppStore, createAppStore } from '@/store/createAppStore';
 import { launchApp } from '@/store/launchApp';
 
 import { createTestEnvironment, restartProcess, type TestEnvironment } from './testEnvironment';
-import { advanceTime, pressButton } from './userActions';
+import { advanceTime, fillFields, pressButton } from './userActions';
 
 export interface TestApp extends TestEnvironment {
   store: AppStore;
@@ -37,6 +37,26 @@ export async function renderConnectedApp(environment?: TestEnvironment): Promise
   const app = await renderApp(environment);
   await pressButton('Scan');
   await pressButton(/^Trigger 4F2A/);
+  return app;
+}
+
+/** Connects, opens the mode whose tile is `title`, and types `textByLabel` into its fields. */
+export async function renderModeSetup(
+  title: string,
+  textByLabel: Record<string, string> = {},
+): Promise<TestApp> {
+  const app = await renderConnectedApp();
+  await pressButton(title);
+  await fillFields(textByLabel);
+  return app;
+}
+
+export async function renderRunningSession(
+  title: string,
+  textByLabel?: Record<string, string>,
+): Promise<TestApp> {
+  const app = await renderModeSetup(title, textByLabel);
+  await pressButton('Start');
   return app;
 }
 

@@ -25,9 +25,10 @@ function PresetEditor({ preset }: { preset: Preset }): ReactElement {
   const form = useModeForm(preset.config);
   const [name, setName] = useState(preset.name);
   const [nameError, setNameError] = useState<string>();
+  const [isClosing, setIsClosing] = useState(false);
 
   const hasChanges = name !== preset.name || !areConfigsEqual(preset.config, form.config);
-  const allowRemoval = usePreventRemove(hasChanges, () =>
+  const allowRemoval = usePreventRemove(hasChanges && !isClosing, () =>
     askConfirmation({
       title: 'Discard your changes?',
       confirmLabel: 'Discard',
@@ -36,6 +37,7 @@ function PresetEditor({ preset }: { preset: Preset }): ReactElement {
   );
 
   function closeScreen(): void {
+    setIsClosing(true);
     allowRemoval();
     router.back();
   }
