@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
 import { createQuantityField, type Field } from './forms/fields';
+import { convertToMs } from './time';
+
+/** Cameras typically apply long-exposure noise reduction from this exposure up. */
+const MIN_DARK_FRAME_EXPOSURE_S = 1;
 
 export const cameraProfileSchema = z.object({
   minBulbExposureS: z
@@ -34,3 +38,12 @@ export const CAMERA_PROFILE_FIELDS: Field[] = [
   createQuantityField(cameraProfileSchema, 'fileSizeMb', 'File size', 'megabytes'),
   { kind: 'switch', key: 'hasNoiseReduction', label: 'Long-exposure noise reduction' },
 ];
+
+export function takesDarkFrame(profile: CameraProfile, exposureS: number): boolean {
+  return profile.hasNoiseReduction && exposureS >= MIN_DARK_FRAME_EXPOSURE_S;
+}
+
+/** Returns the time from the end of an exposure until the camera is ready, dark frame included. */
+export function calculateBusyMs(profile: CameraProfile, exposureS: number): number {
+  return convertToMs(profile.recoveryS + (takesDarkFrame(profile, exposureS) ? exposureS : 0));
+}

@@ -1,41 +1,42 @@
 import type { ReactElement } from 'react';
 
-import { formatTimespan } from '@/domain/format/formatDuration';
-import { formatDateTime } from '@/domain/format/formatTime';
-import { countDailyShots, findNextDailyShotTime } from '@/domain/modes/dailyTimer';
 import type { ModeConfig } from '@/domain/modes/modes';
 import { planSession } from '@/domain/modes/sessionPlan';
+import { listPlanStats } from '@/domain/planning/planStats';
+import { useAppSelector } from '@/store/hooks';
 import { Card } from '@/ui/Card';
 import { Section } from '@/ui/Section';
-import { type Stat, Stats } from '@/ui/Stats';
+import { Stats } from '@/ui/Stats';
 
+import { DropletTimeline } from './DropletTimeline';
+import { FrameRatePicker } from './FrameRatePicker';
+import { HdrExposures } from './HdrExposures';
+import { RampCurve } from './RampCurve';
+import { StarTrailPreview } from './StarTrailPreview';
+import { VideoSegments } from './VideoSegments';
 import { useNow } from '../shared/useNow';
 
-function listPlanStats(config: ModeConfig, nowMs: number): Stat[] {
-  if (config.mode === 'dailyTimer') {
-    return [
-      { label: 'Shots a day', value: `${countDailyShots(config.params)}` },
-      {
-        label: 'Next shot',
-        value: formatDateTime(findNextDailyShotTime(config.params, nowMs), nowMs),
-      },
-    ];
-  }
-  const plan = planSession(config);
-  if (plan === null) return [];
-  return [
-    { label: 'Total', value: formatTimespan(plan.durationMs) },
-    { label: 'Ends at', value: formatDateTime(nowMs + plan.durationMs, nowMs) },
-  ];
+/** A component of its own, so that the clock does not re-render the diagrams. */
+function PlanStats({ config }: { config: ModeConfig }): ReactElement {
+  const settings = useAppSelector((state) => state.settings);
+  return <Stats stats={listPlanStats(config, settings, useNow())} />;
 }
 
 export function PlanSection({ config }: { config: ModeConfig }): ReactElement | null {
-  const stats = listPlanStats(config, useNow());
-  if (stats.length === 0) return null;
+  const { mode, params } = config;
+  const plan = planSession(config);
+  if (plan === null && mode !== 'dailyTimer') return null;
+
+  const hasClip = mode === 'timelapse' || (mode === 'dailyTimer' && params.kind === 'photo');
   return (
     <Section title="Plan">
       <Card>
-        <Stats stats={stats} />
+        {mode === 'droplet' ? <DropletTimeline params={params} /> : <PlanStats config={config} />}
+        {hasClip && <FrameRatePicker />}
+        {mode === 'timelapse' && <RampCurve params={params} />}
+        {mode === 'hdr' && <HdrExposures params={params} />}
+        {mode === 'startrail' && plan && <StarTrailPreview durationMs={plan.durationMs} />}
+        {mode === 'video' && <VideoSegments {...params} />}
       </Card>
     </Section>
   );

@@ -8,6 +8,7 @@ import { Text } from '@/ui/Text';
 
 import type { ModeForm } from './useModeForm';
 import { FormFields } from '../form/FormFields';
+import { PlanWarnings } from '../plan/PlanWarnings';
 import { PresetPicker } from '../presets/PresetPicker';
 import { LowBatteryBanner } from '../shared/LowBatteryBanner';
 
@@ -22,6 +23,7 @@ export function ModeFields({ form }: { form: ModeForm }): ReactElement {
       </Text>
       <PresetPicker mode={mode} config={config} onPick={form.loadConfig} />
       <FormFields form={form.paramsForm} />
+      {config && <PlanWarnings config={config} onCorrectConfig={form.loadConfig} />}
       {config && isLongSession(config) && <LowBatteryBanner device={device} />}
     </>
   );
