@@ -58,6 +58,10 @@ export function openFakeBleConnection(
     maxPacketBytes: DEFAULT_PACKET_BYTES,
     write(packet) {
       const error = getWriteError(packet);
+      // The phone learns of a link loss only after the packets that preceded it.
+      if (error && deliveries.length > 0 && !signal.aborted) {
+        return new Promise((_, reject) => setTimeout(() => reject(error), NOTIFICATION_LATENCY_MS));
+      }
       if (error) return Promise.reject(error);
       return new Promise((resolve, reject) => {
         const timer = setTimeout(() => {
