@@ -13,6 +13,7 @@ import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/domain/settin
 
 import type { FileSystem } from './fileSystem';
 import { createJsonFile, type JsonFile } from './jsonFile';
+import type { DocumentFormat } from './parseDocument';
 
 const presetsSchema = z.object({
   presets: z.array(presetSchema),
@@ -41,6 +42,12 @@ export type DocumentName = keyof Documents;
 
 export type Storage = { [Name in DocumentName]: JsonFile<Documents[Name]> };
 
+export const HISTORY_FORMAT: DocumentFormat<Documents['history']> = {
+  version: 1,
+  schema: historySchema,
+  defaultData: { sessions: [] },
+};
+
 export function createStorage(fileSystem: FileSystem): Storage {
   return {
     settings: createJsonFile(fileSystem, 'settings.json', {
@@ -63,10 +70,6 @@ export function createStorage(fileSystem: FileSystem): Storage {
       schema: devicesSchema,
       defaultData: { devices: [], selectedDeviceId: null, sessions: [] },
     }),
-    history: createJsonFile(fileSystem, 'history.json', {
-      version: 1,
-      schema: historySchema,
-      defaultData: { sessions: [] },
-    }),
+    history: createJsonFile(fileSystem, 'history.json', HISTORY_FORMAT),
   };
 }
