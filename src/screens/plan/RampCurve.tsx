@@ -37,6 +37,9 @@ export function RampCurve({ params }: { params: TimelapseParams }): ReactElement
   const lastExposure = formatExposure(params.bulbRamp.endExpS);
   return (
     <View style={styles.curve}>
+      <Text variant="caption" color="textMuted" isCentered>
+        {formatStepEv(calculateRampStepEv(params))}
+      </Text>
       <Chart label={`Exposure ramp from ${firstExposure} to ${lastExposure}`} height={HEIGHT}>
         {(width) => {
           const points = formatPoints(sampleRampExposuresS(params), width);
@@ -58,9 +61,6 @@ export function RampCurve({ params }: { params: TimelapseParams }): ReactElement
       </Chart>
       <View style={styles.legend}>
         <Text variant="label">{firstExposure}</Text>
-        <Text variant="caption" color="textMuted" isCentered style={styles.step}>
-          {formatStepEv(calculateRampStepEv(params))}
-        </Text>
         <Text variant="label">{lastExposure}</Text>
       </View>
     </View>
@@ -69,6 +69,10 @@ export function RampCurve({ params }: { params: TimelapseParams }): ReactElement
 
 const styles = StyleSheet.create({
   curve: { gap: SPACING.sm },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  step: { flexGrow: 1 },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
 });
