@@ -1,0 +1,1 @@
+export { HelpContentsScreen as default } from '@/screens/help/HelpContentsScreen';
