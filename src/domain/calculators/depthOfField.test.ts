@@ -5,6 +5,7 @@ const NORMAL_LENS = { focalLengthMm: 50, fNumber: 8, cocMm: 0.03 };
 describe('calculateDepthOfField', () => {
   it('spans 3.4 m to 9.5 m for 50 mm at f/8 and 5 m on full frame', () => {
     expect(calculateDepthOfField({ ...NORMAL_LENS, subjectDistanceM: 5 })).toEqual({
+      subjectDistanceM: 5,
       hyperfocalDistanceM: expect.closeTo(10.47),
       nearLimitM: expect.closeTo(3.39),
       farLimitM: expect.closeTo(9.53),

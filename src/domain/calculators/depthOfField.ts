@@ -8,6 +8,7 @@ interface DepthOfFieldInput {
 }
 
 export interface DepthOfField {
+  subjectDistanceM: number;
   hyperfocalDistanceM: number;
   nearLimitM: number;
   /** Infinity when the subject is at or beyond the hyperfocal distance. */
@@ -18,12 +19,17 @@ export interface DepthOfField {
 
 const MM_PER_M = 1000;
 
-/** Returns null when the subject is at or within the focal length, where a lens forms no image. */
+/** A lens forms no image of a subject at or within its focal length. */
+export function canFocusAt(subjectDistanceM: number, focalLengthMm: number): boolean {
+  return removeRoundingError(subjectDistanceM * MM_PER_M) > focalLengthMm;
+}
+
+/** Returns null if the lens cannot focus at `subjectDistanceM`. */
 export function calculateDepthOfField(input: DepthOfFieldInput): DepthOfField | null {
   const { focalLengthMm, fNumber, subjectDistanceM, cocMm } = input;
-  const focalLengthM = removeRoundingError(focalLengthMm / MM_PER_M);
-  if (subjectDistanceM <= focalLengthM) return null;
+  if (!canFocusAt(subjectDistanceM, focalLengthMm)) return null;
 
+  const focalLengthM = focalLengthMm / MM_PER_M;
   const hyperfocalDistanceM = removeRoundingError(
     (focalLengthMm ** 2 / (fNumber * cocMm) + focalLengthMm) / MM_PER_M,
   );
@@ -33,5 +39,11 @@ export function calculateDepthOfField(input: DepthOfFieldInput): DepthOfField | 
     subjectDistanceM >= hyperfocalDistanceM
       ? Infinity
       : numerator / (hyperfocalDistanceM - subjectDistanceM);
-  return { hyperfocalDistanceM, nearLimitM, farLimitM, totalDepthM: farLimitM - nearLimitM };
+  return {
+    subjectDistanceM,
+    hyperfocalDistanceM,
+    nearLimitM,
+    farLimitM,
+    totalDepthM: farLimitM - nearLimitM,
+  };
 }

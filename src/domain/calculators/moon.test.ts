@@ -1,12 +1,12 @@
 import { type MoonDay, summarizeMoonDay } from './moon';
-import { getDayBounds } from './timeZone';
+import { createTimeZone, getDayBounds } from './timeZone';
 
 // Expected values are from Astronomy Engine, an independent ephemeris.
 
 const TOKYO = { lat: 35.68, lon: 139.69 };
 
 function summarizeTokyoDay(date: string): MoonDay {
-  return summarizeMoonDay(TOKYO, getDayBounds(date, 'Asia/Tokyo'));
+  return summarizeMoonDay(TOKYO, getDayBounds(date, createTimeZone('Asia/Tokyo')));
 }
 
 /** Matches a timestamp within 50 s of `isoTime`. */

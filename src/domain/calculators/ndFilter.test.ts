@@ -1,4 +1,10 @@
-import { calculateNdExposureS, ND_FILTERS, sumFilterStops } from './ndFilter';
+import {
+  calculateNdExposureS,
+  formatNdExposure,
+  ND_FILTERS,
+  roundNdExposureS,
+  sumFilterStops,
+} from './ndFilter';
 
 it('extends 1/60 s to about 17 s with 10 stops', () => {
   expect(calculateNdExposureS(1 / 60, 10)).toBeCloseTo(17.07);
@@ -21,3 +27,14 @@ it.each(ND_FILTERS)(
     expect(Math.abs(Math.log2(factor) - stops)).toBeLessThan(0.1);
   },
 );
+
+it.each([
+  [0.008, '1/125 s'],
+  [0.128, '1/8 s'],
+  [0.512, '0.51 s'],
+  [2.133, '2.1 s'],
+  [136.53, '2 min 17 s'],
+  [1_048_576, '12.1 days'],
+])('shows a result of %f s as %s', (exposureS, expectedText) => {
+  expect(formatNdExposure(roundNdExposureS(exposureS))).toBe(expectedText);
+});

@@ -1,4 +1,9 @@
+import { formatDuration } from '@/domain/format/formatDuration';
+import { formatExposure } from '@/domain/format/formatExposure';
+import { formatDecimal } from '@/domain/format/formatNumber';
+import { MODES } from '@/domain/modes/modes';
 import { removeRoundingError } from '@/domain/removeRoundingError';
+import { SECONDS_PER_DAY } from '@/domain/time';
 
 export interface NdFilter {
   marking: string;
@@ -36,4 +41,38 @@ export function sumFilterStops(stackedStops: readonly number[]): number {
 
 export function calculateNdExposureS(baseExposureS: number, stops: number): number {
   return baseExposureS * 2 ** stops;
+}
+
+/** Returns the picked filters, or none once `totalStops` has been typed or stepped away from their sum. */
+export function listStackedFilters(
+  stackedStops: readonly number[],
+  totalStops: number,
+): NdFilter[] {
+  if (sumFilterStops(stackedStops) !== totalStops) return [];
+  return stackedStops.flatMap((stops) => ND_FILTERS.filter((filter) => filter.stops === stops));
+}
+
+/** Rounds to a step too small to see in a photo, so that Bulb holds the time that is shown. */
+export function roundNdExposureS(exposureS: number): number {
+  if (exposureS < 0.3) return 1 / Math.round(1 / exposureS);
+  if (exposureS < 1) return Number(exposureS.toFixed(2));
+  return Number(exposureS.toFixed(exposureS < 10 ? 1 : 0));
+}
+
+export function formatNdExposure(exposureS: number): string {
+  const dayCount = exposureS / SECONDS_PER_DAY;
+  return dayCount < 2 ? formatExposure(exposureS) : `${formatDecimal(dayCount, 1)} days`;
+}
+
+/** Tells the user why Bulb cannot time `exposureS`, if it cannot. */
+export function findBulbProblem(exposureS: number): string | undefined {
+  const [issue] = MODES.bulb.paramsSchema.safeParse({ exposureS }).error?.issues ?? [];
+  switch (issue?.code) {
+    case 'too_small':
+      return `Bulb starts at ${formatExposure(Number(issue.minimum))}. Set this speed on the camera.`;
+    case 'too_big':
+      return `Bulb ends at ${formatDuration(Number(issue.maximum))}. Use fewer stops.`;
+    default:
+      return undefined;
+  }
 }

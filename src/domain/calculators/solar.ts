@@ -21,6 +21,14 @@ export const SOLAR_EVENT_KINDS = [
 
 export type SolarEventKind = (typeof SOLAR_EVENT_KINDS)[number];
 
+/** The events that an almanac lists. */
+export const PRINCIPAL_EVENT_KINDS: readonly SolarEventKind[] = [
+  'civilDawn',
+  'sunrise',
+  'sunset',
+  'civilDusk',
+];
+
 export interface SolarEvent {
   kind: SolarEventKind;
   timeMs: number;

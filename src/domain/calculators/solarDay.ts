@@ -1,9 +1,10 @@
 import { type Coordinates } from '@/domain/coordinates';
 
+import { type MoonDay, summarizeMoonDay } from './moon';
 import { findSolarEvents, type SolarEvent, THRESHOLD_ALTITUDES_DEG } from './solar';
 import { calculateSunAltitudeDeg } from './sunAltitude';
 import { getMidpointMs, MINUTE_MS, type TimeRange } from './timeRange';
-import { type CalendarDate, findTimeZone, getDayBounds } from './timeZone';
+import { type CalendarDate, getDayBounds, type TimeZone } from './timeZone';
 
 /** `twilight` lies between blue hour and astronomical night. */
 export type LightPhase = 'daylight' | 'goldenHour' | 'blueHour' | 'twilight' | 'astronomicalNight';
@@ -20,7 +21,9 @@ export interface AltitudeSample {
 type PolarState = 'polarDay' | 'polarNight';
 
 export interface SolarDay {
-  timeZone: string;
+  location: Coordinates;
+  date: CalendarDate;
+  timeZone: TimeZone;
   bounds: TimeRange;
   /** Near the polar circles, a kind can be absent or occur twice. */
   events: SolarEvent[];
@@ -30,22 +33,29 @@ export interface SolarDay {
   lightPeriods: LightPeriod[];
   /** Evenly spaced samples that include both ends of `bounds`. */
   altitudeCurve: AltitudeSample[];
+  moon: MoonDay;
 }
 
 const SAMPLE_INTERVAL_MS = 15 * MINUTE_MS;
 
-/** Summarizes `date` from midnight to midnight in the time zone of `location`. */
-export function summarizeSolarDay(location: Coordinates, date: CalendarDate): SolarDay {
-  const timeZone = findTimeZone(location);
+/** Summarizes `date` from midnight to midnight in `timeZone`. */
+export function summarizeSolarDay(
+  location: Coordinates,
+  date: CalendarDate,
+  timeZone: TimeZone,
+): SolarDay {
   const bounds = getDayBounds(date, timeZone);
   const events = findSolarEvents(location, bounds.startMs, bounds.endMs);
   return {
+    location,
+    date,
     timeZone,
     bounds,
     events,
     polarState: events.some(isHorizonEvent) ? null : getPolarState(location, bounds),
     lightPeriods: findLightPeriods(location, bounds, events),
     altitudeCurve: sampleAltitudeCurve(location, bounds),
+    moon: summarizeMoonDay(location, bounds),
   };
 }
 

@@ -1,6 +1,6 @@
 import { formatDuration } from '../format/formatDuration';
 import { formatExposure } from '../format/formatExposure';
-import { formatDecimal } from '../format/formatNumber';
+import { formatCount, formatDecimal } from '../format/formatNumber';
 import { parseAperture } from '../input/parseAperture';
 import { parseCount } from '../input/parseCount';
 import { parseDecimal } from '../input/parseDecimal';
@@ -36,6 +36,10 @@ function createDistanceQuantity(units: Units, unit: string, metersPerUnit: numbe
   };
 }
 
+export function formatStops(stops: number): string {
+  return formatCount(Number(stops.toFixed(2)), 'stop');
+}
+
 const QUANTITIES = {
   count: { parse: parseCount, format: String, steps: steps.COUNT_STEPS },
   microseconds: {
@@ -64,6 +68,11 @@ const QUANTITIES = {
     format: (value) => `${formatDecimal(value, 2)} EV`,
     steps: steps.EV_STEPS,
   },
+  stops: {
+    parse: parseStops,
+    format: formatStops,
+    steps: steps.STOP_STEPS,
+  },
   aperture: { parse: parseAperture, format: (value) => `f/${value}`, steps: steps.APERTURE_STEPS },
   focalLength: {
     parse: parseFocalLength,
@@ -72,6 +81,7 @@ const QUANTITIES = {
   },
   distance: createDistanceQuantity('metric', 'm', 1),
   circleOfConfusion: createDecimalQuantity('mm', steps.CIRCLE_OF_CONFUSION_STEPS),
+  megapixels: createDecimalQuantity('MP', steps.MEGAPIXEL_STEPS),
   megabytes: createDecimalQuantity('MB', steps.ROUND_NUMBER_STEPS),
 } satisfies Record<string, Quantity>;
 

@@ -71,6 +71,10 @@ export const FOCAL_LENGTH_STEPS = [
 
 export const EV_STEPS = [0.3, 0.5, 0.7, 1, 1.3, 1.5, 1.7, 2, 2.3, 2.5, 2.7, 3];
 
+export const STOP_STEPS = createRange(0, 40, 1);
+
+export const MEGAPIXEL_STEPS = [10, 12, 16, 18, 20, 24, 26, 30, 33, 36, 40, 42, 45, 50, 61, 102];
+
 export const DISTANCE_STEPS = [
   ...[0.2, 0.3, 0.5, 0.7, 1, 1.5, 2, 2.5],
   ...ROUND_NUMBER_STEPS.filter((value) => value >= 3),

@@ -8,20 +8,26 @@ import { Button } from '@/ui/Button';
 
 import { useCanStart } from './useCanStart';
 
+interface StartSessionButtonProps {
+  label: string;
+  config: ModeConfig | null;
+  /** Fills in params that depend on the moment of the press. Null cancels the start. */
+  finalizeConfig?: (config: ModeConfig) => ModeConfig | null;
+}
+
 /** Starts a device-driven session, and replaces the current screen with it. */
 export function StartSessionButton({
   label,
   config,
-}: {
-  label: string;
-  config: ModeConfig | null;
-}): ReactElement {
+  finalizeConfig,
+}: StartSessionButtonProps): ReactElement {
   const dispatch = useAppDispatch();
   const router = useRouter();
   const canStart = useCanStart(config);
 
   function handlePress(): void {
-    const sessionId = config && dispatch(startSession(config));
+    const finalConfig = config && finalizeConfig ? finalizeConfig(config) : config;
+    const sessionId = finalConfig && dispatch(startSession(finalConfig));
     if (sessionId) router.replace(`/session/${sessionId}`);
   }
 

@@ -1,0 +1,1 @@
+export { DepthOfFieldScreen as default } from '@/screens/depthOfField/DepthOfFieldScreen';

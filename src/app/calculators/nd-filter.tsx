@@ -1,0 +1,1 @@
+export { NdFilterScreen as default } from '@/screens/ndFilter/NdFilterScreen';

@@ -1,0 +1,1 @@
+export { SolarEventsRoute as default } from '@/screens/solarTimelapse/SolarEventsRoute';

@@ -1,0 +1,1 @@
+export { SolarTimelapseRoute as default } from '@/screens/solarTimelapse/SolarTimelapseRoute';

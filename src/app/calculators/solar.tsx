@@ -1,0 +1,1 @@
+export { SolarScreen as default } from '@/screens/solar/SolarScreen';

@@ -1,0 +1,1 @@
+export { StarScapeScreen as default } from '@/screens/starScape/StarScapeScreen';
