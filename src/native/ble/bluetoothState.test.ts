@@ -1,3 +1,5 @@
+import { AppState, Platform } from 'react-native';
+
 import { createBleFixture } from '@test/helpers/bleTransportFixture';
 import { settleTransport } from '@test/helpers/transportClient';
 
@@ -24,3 +26,35 @@ it('reports the current Bluetooth state and then each change', async () => {
 
   expect(listener.mock.calls).toEqual([['on'], ['unknown'], ['off']]);
 });
+
+if (Platform.OS === 'android') {
+  describe('when the app regains focus', () => {
+    async function emitFocus(): Promise<void> {
+      jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+      await settleTransport();
+    }
+
+    it('reports a change that was not broadcast', async () => {
+      const { transport, nativeModule } = createBleFixture();
+      const listener = jest.fn();
+      nativeModule.state.mockResolvedValueOnce('PoweredOff');
+      transport.onBluetoothState(listener);
+      await settleTransport();
+
+      await emitFocus();
+
+      expect(listener.mock.calls).toEqual([['off'], ['on']]);
+    });
+
+    it('does not repeat an unchanged state', async () => {
+      const { transport } = createBleFixture();
+      const listener = jest.fn();
+      transport.onBluetoothState(listener);
+      await settleTransport();
+
+      await emitFocus();
+
+      expect(listener.mock.calls).toEqual([['on']]);
+    });
+  });
+}

@@ -1,3 +1,4 @@
+import { AppState, Platform } from 'react-native';
 import { type BleManager, State } from 'react-native-ble-plx';
 
 import type { Unsubscribe } from '@/services/emitter';
@@ -16,12 +17,36 @@ const BLUETOOTH_STATES: Record<State, BluetoothState> = {
   [State.PoweredOn]: 'on',
 };
 
+/** Reports the current state, then each change. */
 export function observeBluetoothState(
   manager: BleManager,
   listener: (state: BluetoothState) => void,
 ): Unsubscribe {
-  const subscription = manager.onStateChange((state) => listener(BLUETOOTH_STATES[state]), true);
-  return () => subscription.remove();
+  let lastState: State | null = null;
+
+  function handleState(state: State): void {
+    if (state === lastState) return;
+    lastState = state;
+    listener(BLUETOOTH_STATES[state]);
+  }
+
+  const emitsCurrentState = true;
+  let stateChanges = manager.onStateChange(handleState, emitsCurrentState);
+
+  function renewSubscription(): void {
+    stateChanges.remove();
+    stateChanges = manager.onStateChange(handleState, emitsCurrentState);
+  }
+
+  // Android 12+ can withhold the state broadcast until BLUETOOTH_CONNECT is granted, while reading
+  // the state needs no permission. `focus` also follows Quick Settings; iOS has no such event.
+  const focusChanges =
+    Platform.OS === 'android' ? AppState.addEventListener('focus', renewSubscription) : null;
+
+  return () => {
+    stateChanges.remove();
+    focusChanges?.remove();
+  };
 }
 
 /**
