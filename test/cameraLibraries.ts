@@ -5,7 +5,9 @@ import { createDetectionOutputs, createLandmarkOutputs } from './faceModelOutput
 
 export const controller = { minZoom: 1, maxZoom: 4, setZoom: jest.fn(async () => {}) };
 
-const photoOutput = { capturePhotoToFile: async () => ({ filePath: '/cache/photo.jpg' }) };
+export const photoOutput = {
+  capturePhotoToFile: jest.fn(async () => ({ filePath: '/cache/photo.jpg' })),
+};
 
 export const visionCamera = {
   CommonResolutions: { HD_4_3: { width: 768, height: 1024 } },

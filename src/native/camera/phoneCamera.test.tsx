@@ -2,7 +2,7 @@ import { act, render } from '@testing-library/react-native';
 
 import type { Sensor } from '@/services/sensor';
 import { createMockFrame } from '@test/cameraFrame';
-import { controller, fastTflite, visionCamera } from '@test/cameraLibraries';
+import { controller, fastTflite, photoOutput, visionCamera } from '@test/cameraLibraries';
 import { createMockSensorListener } from '@test/sensorListener';
 import { copyToWorkletRuntime } from '@test/workletRuntime';
 
@@ -185,6 +185,15 @@ describe('capturePhoto', () => {
     const { camera } = await renderCamera();
 
     await expect(camera.capturePhoto()).resolves.toBe('file:///cache/photo.jpg');
+  });
+
+  it('disables the shutter sound', async () => {
+    const { camera } = await renderCamera();
+
+    await camera.capturePhoto();
+
+    const expectedSettings = { flashMode: 'off', enableShutterSound: false };
+    expect(photoOutput.capturePhotoToFile).toHaveBeenLastCalledWith(expectedSettings, {});
   });
 
   it('rejects while the Preview is inactive', async () => {

@@ -1,4 +1,4 @@
-import type { CameraPhotoOutput } from 'react-native-vision-camera';
+import type { CameraPhotoOutput, CapturePhotoSettings } from 'react-native-vision-camera';
 
 import type { LumaGrid } from '@/domain/detectors/motion/lumaGrid';
 import type { FaceFrame } from '@/domain/detectors/smile/faceFrame';
@@ -6,6 +6,9 @@ import type { PhoneCamera } from '@/services/phoneCamera';
 
 import { CameraPreview } from './CameraPreview';
 import { createCameraSensor } from './cameraSensor';
+
+// The shutter sound can come after the re-arm time, and would fire the sound detector in a loop.
+const PHOTO_SETTINGS: CapturePhotoSettings = { flashMode: 'off', enableShutterSound: false };
 
 export function createPhoneCamera(): PhoneCamera {
   const lumaGrids = createCameraSensor<LumaGrid>();
@@ -33,7 +36,7 @@ export function createPhoneCamera(): PhoneCamera {
     faces,
     async capturePhoto() {
       if (!photoOutput) throw new Error('capturePhoto requires an active Preview');
-      const { filePath } = await photoOutput.capturePhotoToFile({ flashMode: 'off' }, {});
+      const { filePath } = await photoOutput.capturePhotoToFile(PHOTO_SETTINGS, {});
       return `file://${filePath}`;
     },
   };
