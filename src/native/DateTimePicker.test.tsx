@@ -42,7 +42,7 @@ async function openPicker() {
 
 describe('DateTimePicker', () => {
   it.each([
-    ['date', '2027-06-21', '21 Jun 2027'],
+    ['date', '2027-09-21', '21 Sep 2027'],
     ['time', '06:05', '06:05'],
   ] as const)('draws the %s in the color of the theme', async (kind, value, expectedText) => {
     await renderControl(kind, value);

@@ -2,6 +2,7 @@ import PlatformPicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { type ReactElement, useState } from 'react';
 import { Keyboard, Modal, Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 
+import { formatCalendarDate } from '@/domain/calculators/timeZone';
 import type { DateTimePickerProps } from '@/services/dateTimePicker';
 
 /** Values have no time zone. In UTC, no clock change skips or repeats one of them. */
@@ -19,7 +20,7 @@ export function DateTimePicker({
 }: DateTimePickerProps): ReactElement {
   const [isIosPickerOpen, setIsIosPickerOpen] = useState(false);
   const date = new Date(kind === 'date' ? `${value}T12:00Z` : `2000-01-01T${value}Z`);
-  const valueText = kind === 'date' ? formatDate(date) : value;
+  const valueText = kind === 'date' ? formatCalendarDate(value) : value;
   const pickerProps = {
     mode: kind,
     value: date,
@@ -89,15 +90,6 @@ export function DateTimePicker({
       </Modal>
     </>
   );
-}
-
-function formatDate(date: Date): string {
-  return date.toLocaleDateString(LOCALE, {
-    timeZone: TIME_ZONE,
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
-  });
 }
 
 const styles = StyleSheet.create({
