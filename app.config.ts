@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 const APPLICATION_ID = 'com.example.cameratrigger';
 const ACCENT_COLOR = '#ffb020';
 const BACKGROUND_COLOR = '#0c0d10';
+const PHOTO_LIBRARY_USAGE = 'Photos that you take with the phone are saved to your library.';
 
 // `npm run check:native` compares the permissions that result with scripts/checkNative/expected.ts.
 const config: ExpoConfig = {
@@ -13,6 +14,8 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  // The root view shows between the splash screen and the first screen. Its default is white.
+  backgroundColor: BACKGROUND_COLOR,
   icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -41,6 +44,8 @@ const config: ExpoConfig = {
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      // The manifest merger can infer it for LiteRT's GPU library, which declares no target SDK.
+      'android.permission.READ_PHONE_STATE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'com.google.android.c2dm.permission.RECEIVE',
       'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
@@ -48,8 +53,10 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
-    // react-native-vision-camera-resizer needs API level 26.
+    // The minimum that react-native-fast-tflite declares.
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    // Android's contrast scrim would be gray or white behind the buttons in the night theme.
+    ['expo-navigation-bar', { enforceContrast: false, style: 'light' }],
     [
       'expo-splash-screen',
       { image: './assets/images/splash.png', imageWidth: 128, backgroundColor: BACKGROUND_COLOR },
@@ -78,6 +85,8 @@ const config: ExpoConfig = {
         disableStaticExternalLibs: true,
       },
     ],
+    // Must precede expo-location, whose `motionUsagePermission: false` deletes the same key.
+    ['expo-sensors', { motionPermission: 'Shaking or bumping the phone fires the shutter.' }],
     [
       'expo-location',
       {
@@ -92,8 +101,8 @@ const config: ExpoConfig = {
     [
       'expo-media-library',
       {
-        savePhotosPermission: 'Photos that you take with the phone are saved to your library.',
-        photosPermission: false,
+        savePhotosPermission: PHOTO_LIBRARY_USAGE,
+        photosPermission: PHOTO_LIBRARY_USAGE,
         granularPermissions: [],
       },
     ],
@@ -105,8 +114,6 @@ const config: ExpoConfig = {
         enableRemoteNotifications: false,
       },
     ],
-    // The motion permission covers the pedometer. The accelerometer needs none.
-    ['expo-sensors', { motionPermission: false }],
     // Native initialization would start Sentry before the user's consent is known.
     ['@sentry/react-native/expo', { useNativeInit: false, disableAutoUpload: true }],
     './plugins/withoutNativeSentryEvents',

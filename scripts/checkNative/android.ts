@@ -73,9 +73,14 @@ function listLibraryManifestPaths(): string[] {
   return [
     ...modules.flatMap(({ projects }) => projects),
     ...Object.values(dependencies).map(({ platforms }) => platforms.android),
-  ]
-    .map(({ sourceDir }) => path.join(sourceDir, 'src/main/AndroidManifest.xml'))
-    .filter((manifestPath) => fs.existsSync(manifestPath));
+  ].flatMap(({ sourceDir }) => findManifestPath(sourceDir) ?? []);
+}
+
+/** A library that has both files builds with the first, on Android Gradle Plugin 7.3 and later. */
+function findManifestPath(projectDirectory: string): string | undefined {
+  return ['AndroidManifestNew.xml', 'AndroidManifest.xml']
+    .map((fileName) => path.join(projectDirectory, 'src/main', fileName))
+    .find((manifestPath) => fs.existsSync(manifestPath));
 }
 
 function runAutolinking(subcommand: string): unknown {

@@ -27,6 +27,9 @@ export const EXPECTED_IOS_USAGE_KEYS = [
   'NSLocationWhenInUseUsageDescription',
   'NSMicrophoneUsageDescription',
   'NSPhotoLibraryAddUsageDescription',
+  // Never requested. App Store Connect rejects a binary that links these APIs without the keys.
+  'NSMotionUsageDescription',
+  'NSPhotoLibraryUsageDescription',
 ];
 
 export const EXPECTED_IOS_BACKGROUND_MODES = ['bluetooth-central'];

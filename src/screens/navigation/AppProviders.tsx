@@ -27,7 +27,8 @@ function ThemedContent({ children }: PropsWithChildren): ReactElement | null {
   if (!isLoaded) return null;
   return (
     <ThemeContext value={choice === 'system' ? systemTheme : THEMES[choice]}>
-      <KeyboardProvider>{children}</KeyboardProvider>
+      {/* Preloading focuses a hidden field on iOS, which can flash a light keyboard at launch. */}
+      <KeyboardProvider preload={false}>{children}</KeyboardProvider>
     </ThemeContext>
   );
 }

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
@@ -14,6 +15,7 @@ export function RootLayout(): ReactElement {
   // History can be long, so it is read after the first screen has appeared.
   useEffect(() => void dispatch(loadHistory()), [dispatch]);
 
+  const systemBarStyle = isDark ? 'light' : 'dark';
   const navigationColors = {
     primary: colors.accent,
     background: colors.background,
@@ -24,7 +26,8 @@ export function RootLayout(): ReactElement {
   };
   return (
     <ThemeProvider value={{ dark: isDark, colors: navigationColors, fonts: DefaultTheme.fonts }}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <StatusBar style={systemBarStyle} />
+      <NavigationBar style={systemBarStyle} />
       <Stack
         screenOptions={{
           title: '',
