@@ -2,15 +2,19 @@ import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/t
 
 import type { Services } from '@/services/services';
 
+import { addCalibrationListener } from './calibration/calibrationListener';
 import { addCrashReportingListeners } from './crashReportingListeners';
 import { addConnectionListener } from './device/connectionListener';
 import { addScanListener } from './device/scanListener';
 import { addWatchdogListener } from './device/watchdogListener';
+import { addPhoneListeners } from './phone/phoneListeners';
 import { rootReducer, type RootState } from './rootReducer';
+import { addForegroundSessionListener } from './sessions/foregroundSessionListener';
 import { addNotificationListeners } from './sessions/notificationListeners';
 import { addSessionListeners } from './sessions/sessionListeners';
 import { addPersistenceListeners } from './storage/persistence';
 import type { AppDispatch } from './storeTypes';
+import { addSweepListener } from './sweep/sweepListener';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
@@ -31,6 +35,10 @@ export function createAppStore(services: Services): AppStore {
   addWatchdogListener(startListening);
   addSessionListeners(startListening);
   addNotificationListeners(startListening);
+  addPhoneListeners(startListening);
+  addForegroundSessionListener(startListening);
+  addCalibrationListener(startListening);
+  addSweepListener(startListening);
 
   return configureStore({
     reducer: rootReducer,

@@ -4,6 +4,7 @@ import { defineMode } from './defineMode';
 import { createQuantityField } from '../forms/fields';
 
 const MAX_DROP_COUNT = 4;
+export const MAX_TRIGGER_DELAY_MS = 5000;
 
 /** `gapMs` runs from this drop's valve closing to the next one's opening. */
 const dropSchema = z.object({
@@ -13,12 +14,19 @@ const dropSchema = z.object({
 
 export const dropletSchema = z.object({
   drops: z.array(dropSchema).min(1).max(MAX_DROP_COUNT),
-  triggerDelayMs: z.int().min(0).max(5000),
+  triggerDelayMs: z.int().min(0).max(MAX_TRIGGER_DELAY_MS),
 });
 
 export type DropletParams = z.infer<typeof dropletSchema>;
 
 const DEFAULT_DROP = { valveOpenMs: 40, gapMs: 80 };
+
+export const TRIGGER_DELAY_FIELD = createQuantityField(
+  dropletSchema,
+  'triggerDelayMs',
+  'Trigger delay',
+  'milliseconds',
+);
 
 export const DROPLET_MODE = defineMode({
   mode: 'droplet',
@@ -40,6 +48,6 @@ export const DROPLET_MODE = defineMode({
         createQuantityField(dropSchema, 'gapMs', 'gap after', 'milliseconds'),
       ],
     },
-    createQuantityField(dropletSchema, 'triggerDelayMs', 'Trigger delay', 'milliseconds'),
+    TRIGGER_DELAY_FIELD,
   ],
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { sweepSchema } from '../droplet/sweep';
 import { modeConfigSchema } from '../modes/modes';
 import { deviceStateSchema, isActiveState } from '../protocol/events';
 
@@ -14,6 +15,8 @@ const endReasonSchema = z.enum([
   'disconnected',
   'interrupted',
   'sensorFailed',
+  'noReadings',
+  'frameUnconfirmed',
 ]);
 
 export const sessionSchema = z.object({
@@ -23,6 +26,8 @@ export const sessionSchema = z.object({
   /** A `device` session is one `start`. The app drives every other kind and owns its count. */
   kind: z.enum(['device', 'singleShots', 'phone', 'sweep', 'calibration']),
   config: modeConfigSchema,
+  /** Present for a sweep, whose delays take the place of the one in `config`. */
+  sweep: sweepSchema.optional(),
   state: deviceStateSchema.exclude(['idle']),
   startedAt: z.number(),
   /** When `shotsTaken` was last known to be right. */
@@ -39,6 +44,7 @@ export const sessionSchema = z.object({
 
 export type Session = z.infer<typeof sessionSchema>;
 export type EndReason = z.infer<typeof endReasonSchema>;
+export type SessionOutcome = Pick<Session, 'endReason' | 'errorCode'>;
 export type EndState = 'done' | 'stopped' | 'error';
 
 export function isSessionActive(session: Session): boolean {

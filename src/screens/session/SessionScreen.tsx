@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { describeConfig } from '@/domain/modes/describeConfig';
 import { getSensorThreshold, hasSensorReadings } from '@/domain/modes/sensorThreshold';
 import { isSessionActive } from '@/domain/sessions/session';
 import { useAppSelector } from '@/store/hooks';
@@ -14,6 +15,7 @@ import { SessionBanners } from './SessionBanners';
 import { SessionSettings } from './SessionSettings';
 import { SessionStats } from './SessionStats';
 import { ShotCounter } from './ShotCounter';
+import { SweepScreen } from '../dropletAssistant/SweepScreen';
 import { NightThemeButton } from '../shared/NightThemeButton';
 import { SensorGraph } from '../shared/SensorGraph';
 import { getSessionTitle } from '../shared/sessionText';
@@ -24,7 +26,9 @@ import { StartBlockerBanner } from '../shared/StartBlockerBanner';
 export function SessionScreen(): ReactElement | null {
   const { id } = useLocalSearchParams<{ id: string }>();
   const session = useAppSelector((state) => selectSessionById(state, id));
+  const units = useAppSelector((state) => state.settings.units);
   if (session === undefined) return null;
+  if (session.sweep) return <SweepScreen session={session} sweep={session.sweep} />;
   const { config } = session;
   const isActive = isSessionActive(session);
   return (
@@ -49,7 +53,7 @@ export function SessionScreen(): ReactElement | null {
       <SessionStats session={session} />
       {isActive && <NotificationBanner session={session} />}
       {!isActive && session.kind === 'device' && <StartBlockerBanner />}
-      <SessionSettings config={config} />
+      <SessionSettings rows={describeConfig(config, units)} />
       {!isActive && <DeleteEntryButton sessionId={id} />}
     </StackScreen>
   );

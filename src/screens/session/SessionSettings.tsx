@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { describeConfig } from '@/domain/modes/describeConfig';
-import type { ModeConfig } from '@/domain/modes/modes';
-import { useAppSelector } from '@/store/hooks';
 import { RowCard } from '@/ui/Card';
 import { Section } from '@/ui/Section';
 import { ValueRow } from '@/ui/ValueRow';
 
-export function SessionSettings({ config }: { config: ModeConfig }): ReactElement | null {
-  const rows = describeConfig(
-    config,
-    useAppSelector((state) => state.settings.units),
-  );
+interface SessionSettingsProps {
+  rows: { label: string; value: string }[];
+}
+
+export function SessionSettings({ rows }: SessionSettingsProps): ReactElement | null {
   if (rows.length === 0) return null;
   return (
     <Section title="Settings used">

@@ -6,6 +6,8 @@ import { ButtonRow } from '@/ui/ButtonRow';
 import { ModeFields } from './ModeFields';
 import { OutputSection } from './OutputSection';
 import { useRememberedModeForm } from './useModeForm';
+import { CalibrationSection } from '../calibration/CalibrationSection';
+import { DropletAssistantLink } from '../dropletAssistant/DropletAssistantLink';
 import { PlanSection } from '../plan/PlanSection';
 import { SavePresetButton } from '../presets/SavePresetButton';
 import { HelpButton } from '../shared/HelpButton';
@@ -29,6 +31,8 @@ export function ModeSetupScreen({ mode }: { mode: Mode }): ReactElement {
     >
       <StartBlockerBanner />
       <ModeFields form={form} />
+      <CalibrationSection form={form} />
+      {mode === 'droplet' && <DropletAssistantLink form={form} />}
       {config && <PlanSection config={config} />}
       <OutputSection form={form} />
     </StackScreen>

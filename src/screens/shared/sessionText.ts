@@ -1,7 +1,7 @@
 import { formatTimespan } from '@/domain/format/formatDuration';
 import { formatCount } from '@/domain/format/formatNumber';
 import { MODES } from '@/domain/modes/modes';
-import type { EndReason, Session } from '@/domain/sessions/session';
+import type { EndReason, Session, SessionOutcome } from '@/domain/sessions/session';
 import { calculateTiming } from '@/domain/sessions/sessionTiming';
 
 const STATE_LABELS: Record<Session['state'], string> = {
@@ -54,6 +54,14 @@ const END_OUTCOMES: Record<EndReason, Outcome> = {
     title: "The phone's sensor stopped",
     message: 'Close other apps that may be using it, then try again.',
   },
+  noReadings: {
+    title: 'No readings from the sensor',
+    message: 'Check the sensor and its cable, move closer to the trigger and try again.',
+  },
+  frameUnconfirmed: {
+    title: "The trigger didn't confirm a frame",
+    message: 'The sweep ended there, so that the frame numbers stay right. Keep the phone closer.',
+  },
 };
 
 export function describeDeviceError(errorCode: string): Outcome {
@@ -78,7 +86,7 @@ export function describeDeviceError(errorCode: string): Outcome {
 }
 
 /** Returns null while the session is active. */
-export function describeOutcome({ endReason, errorCode }: Session): Outcome | null {
+export function describeOutcome({ endReason, errorCode }: SessionOutcome): Outcome | null {
   if (endReason === null) return null;
   const isFromDevice = endReason === 'startFailed' || endReason === 'deviceError';
   return isFromDevice && errorCode !== null
@@ -86,8 +94,8 @@ export function describeOutcome({ endReason, errorCode }: Session): Outcome | nu
     : END_OUTCOMES[endReason];
 }
 
-export function getSessionTitle({ config }: Session): string {
-  return MODES[config.mode].title;
+export function getSessionTitle({ kind, config }: Session): string {
+  return kind === 'sweep' ? 'Droplet sweep' : MODES[config.mode].title;
 }
 
 export function getStateLabel({

@@ -5,6 +5,7 @@ import type { AppThunk } from '../storeTypes';
 import {
   selectActiveSessionById,
   selectActiveSessions,
+  selectDeviceSession,
   selectStartBlocker,
 } from './sessionSelectors';
 import { sessionEnded, sessionStarted } from './sessionsSlice';
@@ -13,6 +14,7 @@ interface SessionOptions {
   kind: Session['kind'];
   config: ModeConfig;
   shotsPlanned?: number;
+  sweep?: Session['sweep'];
   usesPhoneCamera?: boolean;
 }
 
@@ -24,6 +26,7 @@ export function beginSession({
   kind,
   config,
   shotsPlanned,
+  sweep,
   usesPhoneCamera,
 }: SessionOptions): AppThunk<Session | null> {
   return (dispatch, getState, { createId, deviceReadings }) => {
@@ -32,12 +35,17 @@ export function beginSession({
       ? selectActiveSessions(state).some(({ deviceId }) => deviceId === null)
       : selectStartBlocker(state) !== null;
     if (isBlocked) return null;
-    if (!usesPhoneCamera) deviceReadings.clearReadings();
+    if (!usesPhoneCamera) {
+      const previous = selectDeviceSession(state);
+      if (previous?.kind === 'calibration') dispatch(endSession(previous.id, 'stopped'));
+      deviceReadings.clearReadings();
+    }
     const session: Session = {
       id: createId(),
       deviceId: usesPhoneCamera ? null : state.device.selectedDeviceId,
       kind,
       config,
+      sweep,
       state: 'armed',
       startedAt: Date.now(),
       confirmedAt: Date.now(),

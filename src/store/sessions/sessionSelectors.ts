@@ -42,7 +42,9 @@ export function selectLiveSession(state: RootState): Session | undefined {
 /** Why no session can begin on the selected device, or null if one can. */
 export function selectStartBlocker(state: RootState): StartBlocker | null {
   if (!selectIsConnected(state)) return 'disconnected';
-  if (selectDeviceSession(state)) return 'ownSession';
+  const session = selectDeviceSession(state);
+  // A calibration does not block, because `beginSession` ends it.
+  if (session && session.kind !== 'calibration') return 'ownSession';
   return state.device.connection.foreignSession ? 'foreignSession' : null;
 }
 

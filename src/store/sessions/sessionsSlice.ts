@@ -14,10 +14,12 @@ import { documentsLoaded } from '../storage/storageSlice';
 interface SessionUpdate {
   id: string;
   state?: ActiveState;
+  config?: Session['config'];
   startedAt?: number;
   shotsTaken?: number;
   confirmedAt?: number;
   errorCode?: string;
+  sweep?: Session['sweep'];
   isStartConfirmed?: true;
 }
 

@@ -1,0 +1,1 @@
+export { DropletAssistantScreen as default } from '@/screens/dropletAssistant/DropletAssistantScreen';
