@@ -55,6 +55,7 @@ export function createFakeServices({
     transport,
     link: createTriggerLink(transport),
     deviceReadings: createReadingBuffer(),
+    phoneReadings: createReadingBuffer(),
     storage: createStorage(fileSystem),
     notifications,
     permissions: createFakePermissions(),

@@ -23,6 +23,8 @@ export const settingsSchema = z.object({
   cameraProfile: cameraProfileSchema,
   clipFps: z.literal(CLIP_FRAME_RATES),
   phraseTemplates: z.array(phraseTemplateSchema),
+  /** Temporary files of the photos that the photo library refused, oldest first. */
+  unsavedPhotoUris: z.array(z.string()),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -40,4 +42,5 @@ export const DEFAULT_SETTINGS: Settings = {
   cameraProfile: DEFAULT_CAMERA_PROFILE,
   clipFps: 24,
   phraseTemplates: [],
+  unsavedPhotoUris: [],
 };

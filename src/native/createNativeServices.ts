@@ -27,6 +27,7 @@ export function createNativeServices(): Services {
   return {
     link: createTriggerLink(createBleTransport()),
     deviceReadings: createReadingBuffer(),
+    phoneReadings: createReadingBuffer(),
     storage: createStorage(createFileSystem()),
     notifications: createNotifications(),
     permissions: createPermissions(),

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { PhoneReading } from '@/domain/detectors/phoneReading';
 import type { AccelerationSample, AudioSamples } from '@/domain/detectors/samples';
 
 import type { AppLifecycle } from './appLifecycle';
@@ -24,6 +25,8 @@ export interface Services {
   link: TriggerLink;
   /** The `sensor` values of the connected device. */
   deviceReadings: ReadingBuffer<number>;
+  /** The readings of the phone sensor that is in use. */
+  phoneReadings: ReadingBuffer<PhoneReading>;
   storage: Storage;
   notifications: Notifications;
   permissions: Permissions;

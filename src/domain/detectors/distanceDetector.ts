@@ -23,6 +23,10 @@ export interface DistanceDetector extends Detector<PositionFix> {
   getRemainingM(): number;
 }
 
+export function isUsableAccuracy(accuracyM: number | null): accuracyM is number {
+  return accuracyM !== null && accuracyM >= 0 && accuracyM <= MAX_ACCURACY_M;
+}
+
 /** Detects each multiple of `distanceM` travelled. A fix that passes several is one detection. */
 export function createDistanceDetector(distanceM: number): DistanceDetector {
   let odometer: Odometer | null = null;
@@ -31,7 +35,7 @@ export function createDistanceDetector(distanceM: number): DistanceDetector {
   return {
     processSample(fix) {
       const { accuracyM, speedMps, timeMs } = fix;
-      if (accuracyM === null || accuracyM < 0 || accuracyM > MAX_ACCURACY_M) return false;
+      if (!isUsableAccuracy(accuracyM)) return false;
 
       const odometerFix: OdometerFix = {
         position: convertToCartesian(fix),

@@ -13,6 +13,8 @@ export interface Option<Value extends string = string> {
 interface BaseField {
   key: string;
   label: string;
+  /** Hides the field, which keeps its value, unless the choice `key` is set to `value`. */
+  visibleWhen?: { key: string; value: string };
 }
 
 /** A number that is typed or stepped. */

@@ -29,5 +29,7 @@ export function listVisibleInputs(fields: Field[], formValues: FormValues): Visi
     ).flat();
   }
 
-  return fields.flatMap((field) => [createInput(field, []), ...listMembers(field)]);
+  return fields
+    .filter(({ visibleWhen }) => !visibleWhen || formValues[visibleWhen.key] === visibleWhen.value)
+    .flatMap((field) => [createInput(field, []), ...listMembers(field)]);
 }

@@ -7,31 +7,42 @@ import { createQuantityField, createSliderField, type Field } from '../forms/fie
 const baseSchema = z.object({
   output: z.enum(['trigger', 'phoneCamera']),
   camera: z.enum(['front', 'back']),
+  zoom: z.int().min(1).max(10),
   armingDelayS: z.int().min(1).max(600),
   rearmS: z.number().min(0.2).max(3600),
 });
 const sensitiveSchema = baseSchema.extend({ sensitivity: z.int().min(1).max(10) });
 const soundSchema = sensitiveSchema.extend({ preFocus: z.boolean() });
-const motionSchema = sensitiveSchema.extend({ zoom: z.number().min(1).max(10) });
+const motionSchema = sensitiveSchema.extend({
+  // A change of lens or zoom re-arms, and the new image must settle within the delay.
+  armingDelayS: baseSchema.shape.armingDelayS.min(3),
+});
 const countdownSchema = sensitiveSchema.extend({ countdownS: z.int().min(0).max(60) });
 const smileSchema = sensitiveSchema.extend({ faceCount: z.int().min(1).max(6) });
 const distanceSchema = baseSchema.extend({ distanceM: z.number().min(10).max(100_000) });
 
-const BASE_DEFAULTS = { output: 'trigger', camera: 'back', armingDelayS: 2, rearmS: 1 } as const;
+const BASE_DEFAULTS = {
+  output: 'trigger',
+  camera: 'back',
+  zoom: 1,
+  armingDelayS: 2,
+  rearmS: 1,
+} as const;
 const SENSITIVE_DEFAULTS = { ...BASE_DEFAULTS, sensitivity: DEFAULT_SENSITIVITY };
 
-const SENSITIVITY_FIELD = createSliderField(sensitiveSchema, 'sensitivity', 'Sensitivity');
-const COUNTDOWN_FIELD = createQuantityField(countdownSchema, 'countdownS', 'Countdown', 'seconds');
-const BASE_FIELDS: Field[] = [
-  {
-    kind: 'choice',
-    key: 'output',
-    label: 'Fires',
-    options: [
-      { value: 'trigger', label: 'Trigger' },
-      { value: 'phoneCamera', label: 'Phone camera' },
-    ],
-  },
+export const SENSITIVITY_FIELD = createSliderField(sensitiveSchema, 'sensitivity', 'Sensitivity');
+export const ZOOM_FIELD = createSliderField(baseSchema, 'zoom', 'Zoom');
+const COUNTDOWN_FIELD = createQuantityField(countdownSchema, 'countdownS', 'Self-timer', 'seconds');
+const OUTPUT_FIELD: Field = {
+  kind: 'choice',
+  key: 'output',
+  label: 'Fires',
+  options: [
+    { value: 'trigger', label: 'Trigger' },
+    { value: 'phoneCamera', label: 'Phone camera' },
+  ],
+};
+const CAMERA_FIELDS: Field[] = [
   {
     kind: 'choice',
     key: 'camera',
@@ -41,8 +52,24 @@ const BASE_FIELDS: Field[] = [
       { value: 'back', label: 'Back' },
     ],
   },
-  createQuantityField(baseSchema, 'armingDelayS', 'Arming delay', 'seconds'),
-  createQuantityField(baseSchema, 'rearmS', 'Re-arm time', 'seconds'),
+  ZOOM_FIELD,
+];
+
+function createTimingFields(schema: typeof baseSchema): Field[] {
+  return [
+    createQuantityField(schema, 'armingDelayS', 'Arming delay', 'seconds'),
+    createQuantityField(schema, 'rearmS', 'Re-arm time', 'seconds'),
+  ];
+}
+
+/** For a mode whose sensor is not the camera. */
+const BASE_FIELDS: Field[] = [
+  OUTPUT_FIELD,
+  ...CAMERA_FIELDS.map((field) => ({
+    ...field,
+    visibleWhen: { key: 'output', value: 'phoneCamera' },
+  })),
+  ...createTimingFields(baseSchema),
 ];
 
 /** Modes that the app runs on the phone's sensors. */
@@ -55,7 +82,12 @@ export const PHONE_MODES = {
     defaultParams: { ...SENSITIVE_DEFAULTS, preFocus: true },
     fields: [
       SENSITIVITY_FIELD,
-      { kind: 'switch', key: 'preFocus', label: 'Pre-focus' },
+      {
+        kind: 'switch',
+        key: 'preFocus',
+        label: 'Pre-focus',
+        visibleWhen: { key: 'output', value: 'trigger' },
+      },
       ...BASE_FIELDS,
     ],
   }),
@@ -72,15 +104,21 @@ export const PHONE_MODES = {
     title: 'Motion',
     summary: "Fires when something moves in front of the phone's camera.",
     paramsSchema: motionSchema,
-    defaultParams: { ...SENSITIVE_DEFAULTS, zoom: 1 },
-    fields: [SENSITIVITY_FIELD, createSliderField(motionSchema, 'zoom', 'Zoom'), ...BASE_FIELDS],
+    defaultParams: { ...SENSITIVE_DEFAULTS, armingDelayS: 3 },
+    fields: [
+      SENSITIVITY_FIELD,
+      OUTPUT_FIELD,
+      ...CAMERA_FIELDS,
+      ...createTimingFields(motionSchema),
+    ],
   }),
   phoneDistance: defineMode({
     mode: 'phoneDistance',
     title: 'Distance',
     summary: 'Fires each time you have traveled a set distance.',
     paramsSchema: distanceSchema,
-    defaultParams: { ...BASE_DEFAULTS, distanceM: 100 },
+    // Fixes arrive about 1 s apart, and two in a row can each complete a step.
+    defaultParams: { ...BASE_DEFAULTS, rearmS: 0.5, distanceM: 100 },
     fields: [
       createQuantityField(distanceSchema, 'distanceM', 'Fire every', 'distance'),
       ...BASE_FIELDS,
@@ -109,7 +147,9 @@ export const PHONE_MODES = {
     fields: [
       SENSITIVITY_FIELD,
       createQuantityField(smileSchema, 'faceCount', 'Smiling faces', 'count'),
-      ...BASE_FIELDS,
+      OUTPUT_FIELD,
+      ...CAMERA_FIELDS,
+      ...createTimingFields(smileSchema),
     ],
   }),
 };
