@@ -8,7 +8,7 @@ import { synthesizePhrase } from '../signals/syntheticPhrase';
 
 /** Feeds synthetic samples to the real detectors. */
 export function SensorControls({ services }: { services: FakeServices }): ReactElement {
-  const { microphone, accelerometer, location, phoneCamera } = services;
+  const { microphone, accelerometer, location, phoneCamera, photoLibrary } = services;
   const spokenCount = useRef(0);
 
   function speakPhrase(phraseIndex: number): void {
@@ -31,6 +31,12 @@ export function SensorControls({ services }: { services: FakeServices }): ReactE
           'Three smiles': () => phoneCamera.setFaces(3, 3),
           Drive: () => location.setSpeedMps(15),
           'Stand still': () => location.setSpeedMps(0),
+          'Weak GPS': () => location.setAccuracyM(80),
+          'Good GPS': () => location.setAccuracyM(5),
+          'Begin a call': () => microphone.setInterrupted(true),
+          'End the call': () => microphone.setInterrupted(false),
+          'Fill the photo library': () => photoLibrary.setSaveFailing(true),
+          'Free the photo library': () => photoLibrary.setSaveFailing(false),
         }}
       />
     </Section>

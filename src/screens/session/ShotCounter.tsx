@@ -8,15 +8,21 @@ import { SPACING } from '@/ui/theme';
 
 import { getStateLabel } from '../shared/sessionText';
 
+interface ShotCounterProps {
+  session: Session;
+  /** Shown in place of the session's state. */
+  status?: string;
+}
+
 /** The session's state and confirmed count, in a ring if the number of shots is planned. */
-export function ShotCounter({ session }: { session: Session }): ReactElement {
+export function ShotCounter({ session, status }: ShotCounterProps): ReactElement {
   const { shotsTaken, shotsPlanned } = session;
   const noun = (shotsPlanned ?? shotsTaken) === 1 ? 'shot' : 'shots';
   const caption = shotsPlanned === null ? noun : `of ${shotsPlanned} ${noun}`;
   const counter = (
     <>
       <Text color="textMuted" isCentered>
-        {getStateLabel(session)}
+        {status ?? getStateLabel(session)}
       </Text>
       <View accessible aria-label={`${shotsTaken} ${caption}`}>
         <Text variant="display" isCentered numberOfLines={1} adjustsFontSizeToFit>

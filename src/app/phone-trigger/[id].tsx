@@ -1,0 +1,1 @@
+export { PhoneTriggerScreen as default } from '@/screens/phoneTrigger/PhoneTriggerScreen';

@@ -1,0 +1,1 @@
+export { WakeWordScreen as default } from '@/screens/wakeWord/WakeWordScreen';
