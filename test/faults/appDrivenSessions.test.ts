@@ -27,8 +27,8 @@ async function fireShot({ store }: StoreHarness): Promise<boolean> {
   return isConfirmed;
 }
 
-async function launchWithPreFocus(kind: Session['kind'] = 'phone') {
-  const app = await launchConnectedStore();
+async function launchWithPreFocus(kind: Session['kind'] = 'phone', isBaseProtocol = false) {
+  const app = await launchConnectedStore({ isBaseProtocol });
   const session = app.store.dispatch(beginSession({ kind, config: PHONE_SOUND }));
   if (session === null) throw new Error(`the device is not free for kind=${kind}`);
   const isStarted = app.store.dispatch(startDeviceMode(session, createConfig('focus')));
@@ -126,6 +126,21 @@ describe('an app-driven session', () => {
 
     await relaunchStore(app);
 
+    expect(app.simulator.getSnapshot().isHalfPressed).toBe(false);
+  });
+
+  it('is not mistaken for the next session on a base-protocol device after a kill', async () => {
+    const { app, sessionId } = await launchWithPreFocus('phone', true);
+    app.store.dispatch(stopSession(sessionId));
+    app.store.dispatch(startSession(STAR_TRAIL));
+    await advanceTime(1);
+
+    const relaunchedApp = await relaunchStore(app);
+
+    expect(getHistory(relaunchedApp)).toMatchObject([
+      { endReason: 'startFailed' },
+      { endReason: 'stopped' },
+    ]);
     expect(app.simulator.getSnapshot().isHalfPressed).toBe(false);
   });
 

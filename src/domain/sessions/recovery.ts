@@ -1,4 +1,5 @@
 import type { EndReason, Session } from './session';
+import type { Device } from '../device';
 import { type DeviceEvent, isActiveState } from '../protocol/events';
 import type { DeviceStatus } from '../protocol/statusTracker';
 
@@ -11,12 +12,17 @@ export function matchesSessionId({ info }: DeviceStatus, sessionId: string): boo
  * Returns why the device no longer has the device-driven `session`, or null if `status` describes
  * that session, whether active or ended.
  */
-export function findLossReason(session: Session, status: DeviceStatus): EndReason | null {
+export function findLossReason(
+  session: Session,
+  status: DeviceStatus,
+  device: Device,
+): EndReason | null {
   if (!session.isStartConfirmed) {
-    // Without an ID, an ended state could be the result of an earlier session.
+    // Without an ID, an ended state could be the result of an earlier session. While a cleanup is
+    // pending, an active state is an earlier session too, because `start` follows the cleanup.
     const hasStarted = status.info
       ? matchesSessionId(status, session.id)
-      : isActiveState(status.state);
+      : isActiveState(status.state) && device.cleanupSessionId === null;
     return hasStarted ? null : 'startFailed';
   }
   if (status.state === 'idle') return 'deviceRestarted';

@@ -22,7 +22,8 @@ function applyStatus(
 ): AppThunk<boolean> {
   return (dispatch, getState) => {
     const session = selectActiveSessionById(getState(), sessionId);
-    const isLive = session?.kind === 'device' && dispatch(reconcileSession(session, status));
+    const isLive =
+      session?.kind === 'device' && dispatch(reconcileSession(session, status, device));
 
     const { cleanupSessionId } = device;
     const isActive = isActiveState(status.state);

@@ -1,3 +1,4 @@
+import type { Device } from '@/domain/device';
 import { isActiveState } from '@/domain/protocol/events';
 import type { DeviceStatus } from '@/domain/protocol/statusTracker';
 import { findLossReason } from '@/domain/sessions/recovery';
@@ -50,9 +51,13 @@ export function confirmSession(
 }
 
 /** Applies a `status` reply to a device-driven session. Returns true if it is still active. */
-export function reconcileSession(session: Session, status: DeviceStatus): AppThunk<boolean> {
+export function reconcileSession(
+  session: Session,
+  status: DeviceStatus,
+  device: Device,
+): AppThunk<boolean> {
   return (dispatch) => {
-    const lossReason = findLossReason(session, status);
+    const lossReason = findLossReason(session, status, device);
     if (lossReason === null)
       return dispatch(confirmSession(session, status, status.info?.elapsedMs));
     dispatch(endSession(session.id, lossReason, session.confirmedAt));
