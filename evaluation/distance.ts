@@ -37,7 +37,7 @@ function readTrack(filePath: string): { fixes: PositionFix[]; lengthM: number } 
   return { fixes, lengthM };
 }
 
-export function runEvaluation(dataDirectory: string): Record<string, number> {
+export function evaluateDistance(dataDirectory: string): Record<string, number> {
   let detectionCount = 0;
   let travelledM = 0;
   let trackLengthM = 0;

@@ -1,24 +1,32 @@
 import path from 'node:path';
 
-const EVALUATION_MODULES: Record<string, string> = {
-  sound: './sound',
-  motion: './motion',
-  shake: './shake',
-  distance: './distance',
-  'wake-word': './wakeWord',
-  smile: './smile',
-  solar: './solar',
-};
+import { evaluateDistance } from './distance';
+import { evaluateMotion } from './motion';
+import { evaluateShake } from './shake';
+import { evaluateSmile } from './smile';
+import { evaluateSolar } from './solar';
+import { evaluateSound } from './sound';
+import { evaluateWakeWord } from './wakeWord';
+
+const EVALUATIONS = new Map<string, (dataDirectory: string) => object | Promise<object>>([
+  ['sound', evaluateSound],
+  ['motion', evaluateMotion],
+  ['shake', evaluateShake],
+  ['distance', evaluateDistance],
+  ['wake-word', evaluateWakeWord],
+  ['smile', evaluateSmile],
+  ['solar', evaluateSolar],
+]);
 
 async function runCommand(): Promise<void> {
   const [name = '', dataDirectory] = process.argv.slice(2);
-  const modulePath = EVALUATION_MODULES[name];
-  if (modulePath === undefined || dataDirectory === undefined) {
-    const names = Object.keys(EVALUATION_MODULES).join('|');
-    console.error(`usage: npm run evaluate -- <${names}> <data_directory>`);
+  const runEvaluation = EVALUATIONS.get(name);
+  if (runEvaluation === undefined || dataDirectory === undefined) {
+    console.error(
+      `usage: npm run evaluate -- <${[...EVALUATIONS.keys()].join('|')}> <data_directory>`,
+    );
     process.exit(2);
   }
-  const { runEvaluation } = await import(modulePath);
   console.log(JSON.stringify(await runEvaluation(path.resolve(dataDirectory, name))));
 }
 

@@ -27,7 +27,7 @@ function findDetectionTimesMs(filePath: string): number[] {
   return applyRearmTime(timesMs);
 }
 
-export function runEvaluation(dataDirectory: string): MotionResult {
+export function evaluateMotion(dataDirectory: string): MotionResult {
   const result = { positiveCount: 0, truePositiveCount: 0, falsePositiveCount: 0 };
   for (const { filePath, intervals } of readLabelledVideos(dataDirectory)) {
     const timesMs = findDetectionTimesMs(filePath);

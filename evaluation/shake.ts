@@ -29,7 +29,7 @@ function detectShakes(samples: AccelerationSample[], sensitivity: number): numbe
   return applyRearmTime(detections.map((sample) => sample.timeMs));
 }
 
-export function runEvaluation(dataDirectory: string): Record<string, number> {
+export function evaluateShake(dataDirectory: string): Record<string, number> {
   const walking = listRecordings(dataDirectory, 'walking/*.csv').map(readSamples);
   const stationary = listRecordings(dataDirectory, 'stationary/*.csv').map(readSamples);
   const hits = walking.filter((samples) => detectShakes(samples, DEFAULT_SENSITIVITY).length > 0);

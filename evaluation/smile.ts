@@ -110,7 +110,7 @@ async function evaluateVideo(
   };
 }
 
-export async function runEvaluation(dataDirectory: string): Promise<SmileResult> {
+export async function evaluateSmile(dataDirectory: string): Promise<SmileResult> {
   await startLiteRt();
   const models = {
     runDetection: await loadModel('face_detection.tflite'),

@@ -57,7 +57,7 @@ interface SolarEvaluation {
 }
 
 /** Compares the solar calculator with the almanac tables in `dataDirectory`. */
-export function runEvaluation(dataDirectory: string): SolarEvaluation {
+export function evaluateSolar(dataDirectory: string): SolarEvaluation {
   const eventRows = readCsv(path.join(dataDirectory, 'events.csv'), eventRowSchema);
   const polarRows = readCsv(path.join(dataDirectory, 'polar.csv'), polarRowSchema);
 

@@ -37,7 +37,7 @@ function detectLoudBlocks(buffers: AudioSamples[]): number[] {
   return timesMs;
 }
 
-export function runEvaluation(dataDirectory: string): Record<string, number> {
+export function evaluateSound(dataDirectory: string): Record<string, number> {
   const impulsive = listRecordings(dataDirectory, 'impulsive/*').map(decodeAudioBuffers);
   const ambient = listRecordings(dataDirectory, 'ambient/*').map(decodeAudioBuffers);
 

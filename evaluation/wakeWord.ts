@@ -38,7 +38,7 @@ function decodeRecordings(directory: string, pattern: string): AudioSamples[][] 
   return listRecordings(directory, pattern).map(decodeAudioBuffers);
 }
 
-export function runEvaluation(dataDirectory: string): Record<string, number> {
+export function evaluateWakeWord(dataDirectory: string): Record<string, number> {
   const speech = decodeRecordings(dataDirectory, 'speech/*');
   const totals = {
     positiveCount: 0,

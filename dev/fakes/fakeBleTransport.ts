@@ -57,7 +57,7 @@ export function createFakeBleTransport(simulators: Simulator[]): FakeBleTranspor
     return getBluetoothError() ?? new LinkError('locationServicesOff', 'location services are off');
   }
 
-  function scan({ onDevice, onError }: ScanListener): Unsubscribe {
+  function startScan({ onDevice, onError }: ScanListener): Unsubscribe {
     let timer = setTimeout(reportResults, FIRST_SCAN_RESULT_DELAY_MS);
 
     function reportResults(): void {
@@ -77,7 +77,7 @@ export function createFakeBleTransport(simulators: Simulator[]): FakeBleTranspor
     return signal.aborted ? new LinkError('cancelled', 'connect was aborted') : getBluetoothError();
   }
 
-  function connect(
+  function connectToDevice(
     deviceId: string,
     { waitsForDevice, signal }: ConnectOptions,
     listener: ConnectionListener,
@@ -127,8 +127,8 @@ export function createFakeBleTransport(simulators: Simulator[]): FakeBleTranspor
       listener(bluetoothState);
       return bluetoothStates.subscribe(listener);
     },
-    scan,
-    connect,
+    scan: startScan,
+    connect: connectToDevice,
     setBluetoothState(state) {
       if (state === bluetoothState) return;
       bluetoothState = state;

@@ -4,7 +4,7 @@ import type { Detector } from '@/domain/detectors/detector';
 import { createMotionDetector } from '@/domain/detectors/motion/motionDetector';
 import { createSmileDetector } from '@/domain/detectors/smile/smileDetector';
 import type { Sensor } from '@/services/sensor';
-import { createMockSensorListener } from '@test/sensorListener';
+import { createMockSensorListener } from '@test/helpers/sensorListener';
 
 import { createFakePhoneCamera } from './fakePhoneCamera';
 

@@ -3,7 +3,7 @@ import { createDistanceDetector } from '@/domain/detectors/distanceDetector';
 import { createShakeDetector } from '@/domain/detectors/shakeDetector';
 import { createSoundDetector } from '@/domain/detectors/soundDetector';
 import type { Sensor } from '@/services/sensor';
-import { createMockSensorListener } from '@test/sensorListener';
+import { createMockSensorListener } from '@test/helpers/sensorListener';
 
 import { createFakeAccelerometer } from './fakeAccelerometer';
 import { createFakeLocation } from './fakeLocation';

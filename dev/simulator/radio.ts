@@ -9,7 +9,7 @@ export const DEFAULT_PACKET_BYTES = 20;
 type Direction = 'command' | 'event';
 
 /** The phone's end of a connection. Both functions do nothing once it has closed. */
-export interface RadioConnection {
+interface RadioConnection {
   write: (packet: Uint8Array) => void;
   close: () => void;
 }

@@ -4,7 +4,7 @@ import type { Mode } from '@/domain/modes/modes';
 import type { DeviceState } from '@/domain/protocol/events';
 import { createEmitter, type Unsubscribe } from '@/services/emitter';
 
-export interface SimulatorSnapshot {
+interface SimulatorSnapshot {
   state: DeviceState;
   /** `mode`, `shotCount` and `sessionId` describe the active session, or else the last one. */
   mode: Mode | null;

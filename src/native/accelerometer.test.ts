@@ -1,7 +1,7 @@
 import { Accelerometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 
-import { createMockSensorListener } from '@test/sensorListener';
+import { createMockSensorListener } from '@test/helpers/sensorListener';
 
 import { createAccelerometer } from './accelerometer';
 

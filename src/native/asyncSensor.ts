@@ -16,7 +16,7 @@ export function createAsyncSensor<Sample>(
       let isSubscribed = true;
       let subscription: NativeSubscription | null = null;
 
-      function unsubscribe(): void {
+      function endSubscription(): void {
         isSubscribed = false;
         subscription?.remove();
         subscription = null;
@@ -28,7 +28,7 @@ export function createAsyncSensor<Sample>(
 
       function handleError(error: Error): void {
         if (!isSubscribed) return;
-        unsubscribe();
+        endSubscription();
         listener.onError(error);
       }
 
@@ -39,7 +39,7 @@ export function createAsyncSensor<Sample>(
         },
         (cause: unknown) => handleError(new Error(`${sensorName} failed to start`, { cause })),
       );
-      return unsubscribe;
+      return endSubscription;
     },
   };
 }

@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 
-import { createMockSensorListener } from '@test/sensorListener';
+import { createMockSensorListener } from '@test/helpers/sensorListener';
 
 import { createLocationService } from './location';
 

@@ -1,6 +1,6 @@
 import { AudioManager, AudioRecorder } from 'react-native-audio-api';
 
-import { createMockSensorListener } from '@test/sensorListener';
+import { createMockSensorListener } from '@test/helpers/sensorListener';
 
 import { createMicrophone } from './microphone';
 

@@ -6,9 +6,11 @@ describe('launch', () => {
     const environment = createTestEnvironment();
     const { phoneCamera, microphone, accelerometer, location } = environment.services;
     const sensors = [phoneCamera.lumaGrids, phoneCamera.faces, microphone, accelerometer, location];
+    const Preview = jest.fn(() => null);
+    phoneCamera.Preview = Preview;
     const spies = [
       ...sensors.map((sensor) => jest.spyOn(sensor, 'subscribe')),
-      jest.spyOn(phoneCamera, 'Preview'),
+      Preview,
       jest.spyOn(location, 'getCurrentPosition'),
     ];
 

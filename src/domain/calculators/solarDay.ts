@@ -9,11 +9,11 @@ import { type CalendarDate, getDayBounds, type TimeZone } from './timeZone';
 /** `twilight` lies between blue hour and astronomical night. */
 export type LightPhase = 'daylight' | 'goldenHour' | 'blueHour' | 'twilight' | 'astronomicalNight';
 
-export interface LightPeriod extends TimeRange {
+interface LightPeriod extends TimeRange {
   phase: LightPhase;
 }
 
-export interface AltitudeSample {
+interface AltitudeSample {
   timeMs: number;
   altitudeDeg: number;
 }

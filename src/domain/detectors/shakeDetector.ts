@@ -2,6 +2,7 @@ import type { Detector } from './detector';
 import { createLogarithmicReading } from './logarithmicReading';
 import { calculateLowPassWeight } from './lowPassWeight';
 import type { AccelerationSample } from './samples';
+import { scaleBySensitivity } from './sensitivity';
 import { calculateDistance, interpolateVector, type Vector3 } from './vector3';
 
 /** A cutoff of 0.6 Hz: below the cadence of walking, above a slow change of orientation. */
@@ -11,11 +12,6 @@ const GRAVITY_TIME_CONSTANT_MS = 250;
 const MAX_SAMPLE_GAP_MS = 500;
 
 const METER_RANGE_G = { min: 0.002, max: 4 };
-
-/** Interpolates geometrically between the values for sensitivity 1 and 10. */
-function scaleBySensitivity(sensitivity: number, valueAt1: number, valueAt10: number): number {
-  return valueAt1 * (valueAt10 / valueAt1) ** ((sensitivity - 1) / 9);
-}
 
 /** Detects every sample at which the RMS acceleration, without gravity, exceeds a threshold. */
 export function createShakeDetector(sensitivity: number): Detector<AccelerationSample> {

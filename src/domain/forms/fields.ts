@@ -41,14 +41,14 @@ interface SimpleField extends BaseField {
 }
 
 /** An object that a switch turns on, or null. */
-export interface OptionalGroupField extends BaseField {
+interface OptionalGroupField extends BaseField {
   kind: 'optionalGroup';
   fields: QuantityField[];
   defaultValues: FieldValues;
 }
 
 /** An array of 1 to `maxCount` objects. */
-export interface ListField extends BaseField {
+interface ListField extends BaseField {
   kind: 'list';
   itemLabel: string;
   maxCount: number;

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import { cropImage } from '@/domain/detectors/smile/imageCrop';
-import { createMockFrame } from '@test/cameraFrame';
+import { createMockFrame } from '@test/helpers/cameraFrame';
 
 import { readCameraImage } from './cameraFrame';
 

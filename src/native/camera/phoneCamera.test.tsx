@@ -1,15 +1,15 @@
 import { act, render } from '@testing-library/react-native';
 
 import type { Sensor } from '@/services/sensor';
-import { createMockFrame } from '@test/cameraFrame';
-import { controller, fastTflite, photoOutput, visionCamera } from '@test/cameraLibraries';
-import { createMockSensorListener } from '@test/sensorListener';
-import { copyToWorkletRuntime } from '@test/workletRuntime';
+import { createMockFrame } from '@test/helpers/cameraFrame';
+import { controller, fastTflite, photoOutput, visionCamera } from '@test/helpers/cameraLibraries';
+import { createMockSensorListener } from '@test/helpers/sensorListener';
+import { copyToWorkletRuntime } from '@test/helpers/workletRuntime';
 
 import { createPhoneCamera } from './phoneCamera';
 
 function mockLibraries() {
-  return jest.requireActual('@test/cameraLibraries');
+  return jest.requireActual('@test/helpers/cameraLibraries');
 }
 
 jest.mock('expo-asset', () => mockLibraries().expoAsset);

@@ -2,7 +2,7 @@ import { getIsolationScope } from '@sentry/react-native';
 import { Platform } from 'react-native';
 
 import { LinkError } from '@/services/link/linkError';
-import { getSentEnvelopes, getSentEvents, nativeSentry } from '@test/nativeSentry';
+import { getSentEnvelopes, getSentEvents, nativeSentry } from '@test/helpers/nativeSentry';
 
 import { createCrashReporter } from './crashReporter';
 
@@ -10,7 +10,7 @@ jest.mock('@sentry/react-native', () => {
   // Importing Sentry starts an interval, which would keep Jest from exiting.
   jest.useFakeTimers();
   const { NativeModules } = jest.requireActual('react-native');
-  NativeModules.RNSentry = jest.requireActual('@test/nativeSentry').nativeSentry;
+  NativeModules.RNSentry = jest.requireActual('@test/helpers/nativeSentry').nativeSentry;
   return jest.requireActual('@sentry/react-native');
 });
 

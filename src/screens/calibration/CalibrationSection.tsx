@@ -16,9 +16,9 @@ import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 
 import { ThresholdProposal } from './ThresholdProposal';
+import { SensorGraph } from '../common/SensorGraph';
+import { describeOutcome } from '../common/sessionText';
 import type { ModeForm } from '../setup/useModeForm';
-import { SensorGraph } from '../shared/SensorGraph';
-import { describeOutcome } from '../shared/sessionText';
 
 /** Renders nothing for a mode without a threshold. */
 export function CalibrationSection({ form }: { form: ModeForm }): ReactElement | null {

@@ -8,9 +8,9 @@ import { Card } from '@/ui/Card';
 import { Stats } from '@/ui/Stats';
 
 import { FocusRangeDiagram } from './FocusRangeDiagram';
+import { HelpButton } from '../common/HelpButton';
+import { SensorFormatFields } from '../common/SensorFormatFields';
 import { FormFields } from '../form/FormFields';
-import { HelpButton } from '../shared/HelpButton';
-import { SensorFormatFields } from '../shared/SensorFormatFields';
 import { CalculatorScreen } from '../tools/CalculatorScreen';
 import { NO_RESULT } from '../tools/Results';
 import { useCalculatorForm } from '../tools/useCalculatorForm';

@@ -7,7 +7,7 @@ import { useAppSelector } from '@/store/hooks';
 import type { RootState } from '@/store/rootReducer';
 import { Banner } from '@/ui/Banner';
 
-import { useServices } from '../shared/useServices';
+import { useServices } from '../common/useServices';
 
 type Problem =
   BluetoothProblem | 'locationServicesOff' | 'scanFailed' | 'connectFailed' | 'notAnswering';

@@ -16,8 +16,8 @@ import { EmptyState } from '@/ui/EmptyState';
 import { BluetoothBanner } from './BluetoothBanner';
 import { DeviceCard } from './DeviceCard';
 import { NearbyDevices, RememberedDevices } from './DeviceLists';
-import { ForeignSessionBanner } from '../shared/ForeignSessionBanner';
-import { TabScreen } from '../shared/TabScreen';
+import { ForeignSessionBanner } from '../common/ForeignSessionBanner';
+import { TabScreen } from '../common/TabScreen';
 
 function ScanButton(): ReactElement {
   const dispatch = useAppDispatch();

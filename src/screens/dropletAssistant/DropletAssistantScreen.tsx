@@ -21,14 +21,14 @@ import { Stats } from '@/ui/Stats';
 import { DelayEstimate } from './DelayEstimate';
 import { OutputProblemBanner } from './OutputProblemBanner';
 import { useAssistantNavigation } from './useAssistantNavigation';
+import { HelpButton } from '../common/HelpButton';
+import { formatWholeSeconds } from '../common/sessionText';
+import { StackScreen } from '../common/StackScreen';
+import { StartBlockerBanner } from '../common/StartBlockerBanner';
+import { useCanStart } from '../common/useCanStart';
 import { FormFields } from '../form/FormFields';
 import { useFieldsForm } from '../form/useFieldsForm';
 import { useOnValidValues } from '../form/useOnValidValues';
-import { HelpButton } from '../shared/HelpButton';
-import { formatWholeSeconds } from '../shared/sessionText';
-import { StackScreen } from '../shared/StackScreen';
-import { StartBlockerBanner } from '../shared/StartBlockerBanner';
-import { useCanStart } from '../shared/useCanStart';
 
 /** Works on the values of the Droplet setup screen. */
 export function DropletAssistantScreen(): ReactElement {

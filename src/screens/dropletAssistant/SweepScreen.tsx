@@ -8,15 +8,15 @@ import { useAppSelector } from '@/store/hooks';
 import { EndedSweepActions } from './EndedSweepActions';
 import { FramePicker } from './FramePicker';
 import { SweepProgress } from './SweepProgress';
+import { NightThemeButton } from '../common/NightThemeButton';
+import { getSessionTitle } from '../common/sessionText';
+import { StackScreen } from '../common/StackScreen';
 import { DeleteEntryButton } from '../session/DeleteEntryButton';
 import { ActiveSessionActions } from '../session/SessionActions';
 import { SessionBanners } from '../session/SessionBanners';
 import { SessionSettings } from '../session/SessionSettings';
 import { SessionStats } from '../session/SessionStats';
 import { ShotCounter } from '../session/ShotCounter';
-import { NightThemeButton } from '../shared/NightThemeButton';
-import { getSessionTitle } from '../shared/sessionText';
-import { StackScreen } from '../shared/StackScreen';
 
 /** A sweep's progress, and afterwards its History entry, where the best frame is picked. */
 export function SweepScreen({ session, sweep }: { session: Session; sweep: Sweep }): ReactElement {

@@ -4,7 +4,7 @@ import type { DateTimePickerProps } from '@/services/dateTimePicker';
 import { Row } from '@/ui/Row';
 import { useTheme } from '@/ui/theme';
 
-import { useServices } from '../shared/useServices';
+import { useServices } from '../common/useServices';
 
 interface DateTimeRowProps extends Pick<DateTimePickerProps, 'kind' | 'value' | 'onChange'> {
   label: string;

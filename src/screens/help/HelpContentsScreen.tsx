@@ -6,7 +6,7 @@ import { LinkRow } from '@/ui/LinkRow';
 import { Section } from '@/ui/Section';
 
 import { HELP_CHAPTERS } from './helpPages';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 
 export function HelpContentsScreen(): ReactElement {
   const router = useRouter();

@@ -6,8 +6,8 @@ import { Text } from '@/ui/Text';
 
 import { findHelpPage } from './helpPages';
 import { ThemedMarkdown } from './ThemedMarkdown';
-import { StackScreen } from '../shared/StackScreen';
-import { useServices } from '../shared/useServices';
+import { StackScreen } from '../common/StackScreen';
+import { useServices } from '../common/useServices';
 
 type PageState = { status: 'loading' | 'failed' } | { status: 'loaded'; markdown: string };
 

@@ -15,10 +15,10 @@ import { LinkRow } from '@/ui/LinkRow';
 import { Text } from '@/ui/Text';
 import { useConfirmation } from '@/ui/useConfirmation';
 
-import { CardList } from '../shared/CardList';
-import { getModeIcon } from '../shared/modeIcons';
-import { describeOutcome, formatWholeSeconds, getSessionTitle } from '../shared/sessionText';
-import { TabHeader } from '../shared/TabScreen';
+import { CardList } from '../common/CardList';
+import { getModeIcon } from '../common/modeIcons';
+import { describeOutcome, formatWholeSeconds, getSessionTitle } from '../common/sessionText';
+import { TabHeader } from '../common/TabScreen';
 
 function HistoryRow({ session }: { session: Session }): ReactElement {
   const router = useRouter();

@@ -8,7 +8,7 @@ import { Text } from '@/ui/Text';
 import { RADIUS, SPACING, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
-import { getModeIcon } from '../shared/modeIcons';
+import { getModeIcon } from '../common/modeIcons';
 
 /** Above this font scale, the longest title needs half the width. */
 const MAX_THREE_COLUMN_FONT_SCALE = 1.2;

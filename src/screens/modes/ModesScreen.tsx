@@ -16,8 +16,8 @@ import { LinkRow } from '@/ui/LinkRow';
 import { Section } from '@/ui/Section';
 
 import { ModeGrid } from './ModeGrid';
-import { ForeignSessionBanner } from '../shared/ForeignSessionBanner';
-import { TabScreen } from '../shared/TabScreen';
+import { ForeignSessionBanner } from '../common/ForeignSessionBanner';
+import { TabScreen } from '../common/TabScreen';
 
 export function ModesScreen(): ReactElement {
   const router = useRouter();

@@ -8,9 +8,9 @@ import { selectActiveSessions, selectIsSessionConnected } from '@/store/sessions
 import { LinkRow } from '@/ui/LinkRow';
 import { SPACING, useTheme } from '@/ui/theme';
 
-import { getModeIcon } from '../shared/modeIcons';
-import { describeProgress, getSessionTitle } from '../shared/sessionText';
-import { useNow } from '../shared/useNow';
+import { getModeIcon } from '../common/modeIcons';
+import { describeProgress, getSessionTitle } from '../common/sessionText';
+import { useNow } from '../common/useNow';
 
 function SessionBar({ session }: { session: Session }): ReactElement {
   const router = useRouter();

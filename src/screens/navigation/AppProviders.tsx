@@ -8,7 +8,7 @@ import type { AppStore } from '@/store/createAppStore';
 import { useAppSelector } from '@/store/hooks';
 import { ThemeContext, THEMES } from '@/ui/theme';
 
-import { ServicesContext, useServices } from '../shared/useServices';
+import { ServicesContext, useServices } from '../common/useServices';
 
 /** Renders nothing until the settings have loaded, which keeps the splash screen up. */
 function ThemedContent({ children }: PropsWithChildren): ReactElement | null {

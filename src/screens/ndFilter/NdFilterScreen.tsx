@@ -16,8 +16,8 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { FilterPicker } from './FilterPicker';
 import { UseInBulbButton } from './UseInBulbButton';
+import { HelpButton } from '../common/HelpButton';
 import { FormFields } from '../form/FormFields';
-import { HelpButton } from '../shared/HelpButton';
 import { CalculatorScreen } from '../tools/CalculatorScreen';
 import { NO_RESULT } from '../tools/Results';
 import { useCalculatorForm } from '../tools/useCalculatorForm';

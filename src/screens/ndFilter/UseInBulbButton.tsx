@@ -5,7 +5,7 @@ import { createConfig } from '@/domain/modes/modes';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 
-import { useOpenSetup } from '../shared/useOpenSetup';
+import { useOpenSetup } from '../common/useOpenSetup';
 
 export function UseInBulbButton({ exposureS }: { exposureS: number | null }): ReactElement {
   const openSetup = useOpenSetup('push');

@@ -14,7 +14,7 @@ import { RADIUS, SPACING, useTheme } from '@/ui/theme';
 import { LastPhoto } from './LastPhoto';
 import { NightFilter } from './NightFilter';
 import { useIsScreenVisible } from './useIsScreenVisible';
-import { useServices } from '../shared/useServices';
+import { useServices } from '../common/useServices';
 
 /** That of a portrait photo, so that the preview crops nothing. */
 const ASPECT_RATIO = 3 / 4;

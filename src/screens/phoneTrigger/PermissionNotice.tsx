@@ -6,7 +6,7 @@ import type { PhonePermission } from '@/store/phone/phonePermissions';
 import { Banner } from '@/ui/Banner';
 import { Text } from '@/ui/Text';
 
-import { useServices } from '../shared/useServices';
+import { useServices } from '../common/useServices';
 
 const PERMISSION_TEXTS: Record<PhonePermission, { denial: string; reason: string }> = {
   camera: {

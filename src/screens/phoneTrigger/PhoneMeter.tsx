@@ -12,7 +12,7 @@ import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme';
 
 import { LevelBar } from './LevelBar';
-import { useServices } from '../shared/useServices';
+import { useServices } from '../common/useServices';
 
 const SMILE_HINTS: Record<SmileHint, string> = {
   missingFaces: 'Get everyone in the picture',

@@ -10,14 +10,14 @@ import { LinkRow } from '@/ui/LinkRow';
 
 import { StartPhoneFooter } from './StartPhoneFooter';
 import { UnsavedPhotosBanner } from './UnsavedPhotosBanner';
+import { HelpButton } from '../common/HelpButton';
+import { getModeIcon } from '../common/modeIcons';
+import { StackScreen } from '../common/StackScreen';
+import { StartBlockerBanner } from '../common/StartBlockerBanner';
 import { SavePresetButton } from '../presets/SavePresetButton';
 import { ModeFields } from '../setup/ModeFields';
 import { OutputSection } from '../setup/OutputSection';
 import { useRememberedModeForm } from '../setup/useModeForm';
-import { HelpButton } from '../shared/HelpButton';
-import { getModeIcon } from '../shared/modeIcons';
-import { StackScreen } from '../shared/StackScreen';
-import { StartBlockerBanner } from '../shared/StartBlockerBanner';
 
 function PhraseLink(): ReactElement {
   const router = useRouter();

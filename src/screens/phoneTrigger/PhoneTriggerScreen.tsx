@@ -12,14 +12,14 @@ import { Button } from '@/ui/Button';
 import { ActivePhoneSession } from './ActivePhoneSession';
 import { StartPhoneFooter } from './StartPhoneFooter';
 import { UnsavedPhotosBanner } from './UnsavedPhotosBanner';
+import { NightThemeButton } from '../common/NightThemeButton';
+import { getSessionTitle } from '../common/sessionText';
+import { StackScreen } from '../common/StackScreen';
+import { useServices } from '../common/useServices';
 import { ActiveSessionActions } from '../session/SessionActions';
 import { SessionBanners } from '../session/SessionBanners';
 import { SessionStats } from '../session/SessionStats';
 import { ShotCounter } from '../session/ShotCounter';
-import { NightThemeButton } from '../shared/NightThemeButton';
-import { getSessionTitle } from '../shared/sessionText';
-import { StackScreen } from '../shared/StackScreen';
-import { useServices } from '../shared/useServices';
 
 function LocationFailureBanner(): ReactElement {
   const { permissions } = useServices();

@@ -14,7 +14,7 @@ import { ButtonRow } from '@/ui/ButtonRow';
 import { SPACING } from '@/ui/theme';
 
 import { PermissionNotice } from './PermissionNotice';
-import { useCanStart } from '../shared/useCanStart';
+import { useCanStart } from '../common/useCanStart';
 
 const NOTICE_HEIGHT_SHARE = 0.26;
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { useServices } from '../shared/useServices';
+import { useServices } from '../common/useServices';
 
 /** The screen is on top of the stack, and the app is in the foreground. */
 export function useIsScreenVisible(): boolean {

@@ -14,7 +14,7 @@ import { HdrExposures } from './HdrExposures';
 import { RampCurve } from './RampCurve';
 import { StarTrailPreview } from './StarTrailPreview';
 import { VideoSegments } from './VideoSegments';
-import { useNow } from '../shared/useNow';
+import { useNow } from '../common/useNow';
 
 /** A component of its own, so that the clock does not re-render the diagrams. */
 function PlanStats({ config }: { config: ModeConfig }): ReactElement {

@@ -13,10 +13,10 @@ import { ChoiceRow } from '@/ui/ChoiceRow';
 import { TextField } from '@/ui/TextField';
 import { useConfirmation } from '@/ui/useConfirmation';
 
+import { StackScreen } from '../common/StackScreen';
 import { FormFields } from '../form/FormFields';
 import { OUTPUT_TARGET_OPTIONS } from '../setup/OutputSection';
 import { useModeForm } from '../setup/useModeForm';
-import { StackScreen } from '../shared/StackScreen';
 
 function PresetEditor({ preset }: { preset: Preset }): ReactElement {
   const dispatch = useAppDispatch();

@@ -10,9 +10,9 @@ import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
 import { LinkRow } from '@/ui/LinkRow';
 
-import { CardList } from '../shared/CardList';
-import { getModeIcon } from '../shared/modeIcons';
-import { useOpenSetup } from '../shared/useOpenSetup';
+import { CardList } from '../common/CardList';
+import { getModeIcon } from '../common/modeIcons';
+import { useOpenSetup } from '../common/useOpenSetup';
 
 export function PresetsScreen(): ReactElement {
   const router = useRouter();

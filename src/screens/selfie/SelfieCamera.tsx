@@ -9,10 +9,10 @@ import { RowCard } from '@/ui/Card';
 import { ChoiceRow } from '@/ui/ChoiceRow';
 import { SwitchRow } from '@/ui/SwitchRow';
 
+import { useServices } from '../common/useServices';
 import { CameraView, type Framing } from '../phoneTrigger/CameraView';
 import { ShotProblemBanner } from '../phoneTrigger/ShotProblemBanner';
 import { useIsScreenVisible } from '../phoneTrigger/useIsScreenVisible';
-import { useServices } from '../shared/useServices';
 
 const PREVIEW_HEIGHT_SHARE = 0.5;
 

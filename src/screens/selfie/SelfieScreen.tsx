@@ -8,10 +8,10 @@ import { requestSelfie } from '@/store/phone/selfie';
 import { ShutterButton } from '@/ui/ShutterButton';
 
 import { SelfieCamera } from './SelfieCamera';
+import { HelpButton } from '../common/HelpButton';
+import { StackScreen } from '../common/StackScreen';
 import { PermissionNotice } from '../phoneTrigger/PermissionNotice';
 import { UnsavedPhotosBanner } from '../phoneTrigger/UnsavedPhotosBanner';
-import { HelpButton } from '../shared/HelpButton';
-import { StackScreen } from '../shared/StackScreen';
 
 const SHUTTER_SIZE = 104;
 

@@ -8,9 +8,9 @@ import { deviceSelected } from '@/store/device/deviceSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { Banner, type BannerProps } from '@/ui/Banner';
 
+import { formatWholeSeconds } from '../common/sessionText';
+import { useNow } from '../common/useNow';
 import { BluetoothBanner } from '../device/BluetoothBanner';
-import { formatWholeSeconds } from '../shared/sessionText';
-import { useNow } from '../shared/useNow';
 
 function describeDisconnection(session: Session, isSilent: boolean, nowMs: number): BannerProps {
   if (session.kind !== 'device') {

@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { requestPermission } from '@/store/permissionThunks';
 import { Banner } from '@/ui/Banner';
 
-import { useServices } from '../shared/useServices';
+import { useServices } from '../common/useServices';
 
 /** Says so if the session's end notification will not arrive, or may arrive late. */
 export function NotificationBanner({ session }: { session: Session }): ReactElement | null {

@@ -9,8 +9,8 @@ import { ButtonRow } from '@/ui/ButtonRow';
 import { useConfirmation } from '@/ui/useConfirmation';
 
 import { useStopSession } from './useStopSession';
-import { StartSessionButton } from '../shared/StartSessionButton';
-import { useOpenSetup } from '../shared/useOpenSetup';
+import { StartSessionButton } from '../common/StartSessionButton';
+import { useOpenSetup } from '../common/useOpenSetup';
 
 function AbandonButton({ session }: { session: Session }): ReactElement {
   const dispatch = useAppDispatch();

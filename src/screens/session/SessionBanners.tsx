@@ -7,8 +7,8 @@ import { selectIsSessionConnected } from '@/store/sessions/sessionSelectors';
 import { Banner } from '@/ui/Banner';
 
 import { ConnectionBanner } from './ConnectionBanner';
-import { LowBatteryBanner } from '../shared/LowBatteryBanner';
-import { describeDeviceError, describeOutcome } from '../shared/sessionText';
+import { LowBatteryBanner } from '../common/LowBatteryBanner';
+import { describeDeviceError, describeOutcome } from '../common/sessionText';
 
 /** What threatens an active session, or what went wrong with an ended one. */
 export function SessionBanners({ session }: { session: Session }): ReactElement | null {

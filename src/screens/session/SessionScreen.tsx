@@ -15,12 +15,12 @@ import { SessionBanners } from './SessionBanners';
 import { SessionSettings } from './SessionSettings';
 import { SessionStats } from './SessionStats';
 import { ShotCounter } from './ShotCounter';
+import { NightThemeButton } from '../common/NightThemeButton';
+import { SensorGraph } from '../common/SensorGraph';
+import { getSessionTitle } from '../common/sessionText';
+import { StackScreen } from '../common/StackScreen';
+import { StartBlockerBanner } from '../common/StartBlockerBanner';
 import { SweepScreen } from '../dropletAssistant/SweepScreen';
-import { NightThemeButton } from '../shared/NightThemeButton';
-import { SensorGraph } from '../shared/SensorGraph';
-import { getSessionTitle } from '../shared/sessionText';
-import { StackScreen } from '../shared/StackScreen';
-import { StartBlockerBanner } from '../shared/StartBlockerBanner';
 
 /** An active session, or an ended one as its History entry. */
 export function SessionScreen(): ReactElement | null {

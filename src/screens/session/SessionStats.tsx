@@ -8,8 +8,8 @@ import { calculateTiming } from '@/domain/sessions/sessionTiming';
 import { Card } from '@/ui/Card';
 import { type Stat, Stats } from '@/ui/Stats';
 
-import { formatWholeSeconds } from '../shared/sessionText';
-import { useNow } from '../shared/useNow';
+import { formatWholeSeconds } from '../common/sessionText';
+import { useNow } from '../common/useNow';
 
 function listStats(session: Session, nowMs: number): Stat[] {
   const { config, startedAt } = session;

@@ -6,7 +6,7 @@ import { ProgressRing } from '@/ui/ProgressRing';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme';
 
-import { getStateLabel } from '../shared/sessionText';
+import { getStateLabel } from '../common/sessionText';
 
 interface ShotCounterProps {
   session: Session;

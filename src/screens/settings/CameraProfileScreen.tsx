@@ -10,11 +10,11 @@ import { settingsChanged } from '@/store/settingsSlice';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 
+import { HelpButton } from '../common/HelpButton';
+import { StackScreen } from '../common/StackScreen';
 import { FormFields } from '../form/FormFields';
 import { useFieldsForm } from '../form/useFieldsForm';
 import { useOnValidValues } from '../form/useOnValidValues';
-import { HelpButton } from '../shared/HelpButton';
-import { StackScreen } from '../shared/StackScreen';
 
 export function CameraProfileScreen(): ReactElement {
   const dispatch = useAppDispatch();

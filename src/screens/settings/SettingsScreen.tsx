@@ -14,9 +14,9 @@ import { LinkRow } from '@/ui/LinkRow';
 import { Section } from '@/ui/Section';
 import { SwitchRow } from '@/ui/SwitchRow';
 
-import { IrBrandRow } from '../shared/IrBrandRow';
-import { SensorFormatFields } from '../shared/SensorFormatFields';
-import { TabScreen } from '../shared/TabScreen';
+import { IrBrandRow } from '../common/IrBrandRow';
+import { SensorFormatFields } from '../common/SensorFormatFields';
+import { TabScreen } from '../common/TabScreen';
 
 const THEME_OPTIONS: Option<Settings['theme']>[] = [
   { value: 'dark', label: 'Dark' },

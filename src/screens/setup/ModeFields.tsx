@@ -7,10 +7,10 @@ import { useAppSelector } from '@/store/hooks';
 import { Text } from '@/ui/Text';
 
 import type { ModeForm } from './useModeForm';
+import { LowBatteryBanner } from '../common/LowBatteryBanner';
 import { FormFields } from '../form/FormFields';
 import { PlanWarnings } from '../plan/PlanWarnings';
 import { PresetPicker } from '../presets/PresetPicker';
-import { LowBatteryBanner } from '../shared/LowBatteryBanner';
 
 /** What the mode is for, its presets, its fields, and the warnings about their values. */
 export function ModeFields({ form }: { form: ModeForm }): ReactElement {

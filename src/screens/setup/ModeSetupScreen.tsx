@@ -7,13 +7,13 @@ import { ModeFields } from './ModeFields';
 import { OutputSection } from './OutputSection';
 import { useRememberedModeForm } from './useModeForm';
 import { CalibrationSection } from '../calibration/CalibrationSection';
+import { HelpButton } from '../common/HelpButton';
+import { StackScreen } from '../common/StackScreen';
+import { StartBlockerBanner } from '../common/StartBlockerBanner';
+import { StartSessionButton } from '../common/StartSessionButton';
 import { DropletAssistantLink } from '../dropletAssistant/DropletAssistantLink';
 import { PlanSection } from '../plan/PlanSection';
 import { SavePresetButton } from '../presets/SavePresetButton';
-import { HelpButton } from '../shared/HelpButton';
-import { StackScreen } from '../shared/StackScreen';
-import { StartBlockerBanner } from '../shared/StartBlockerBanner';
-import { StartSessionButton } from '../shared/StartSessionButton';
 
 export function ModeSetupScreen({ mode }: { mode: Mode }): ReactElement {
   const form = useRememberedModeForm(mode);

@@ -14,7 +14,7 @@ import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 
 import type { ModeForm } from './useModeForm';
-import { IrBrandRow } from '../shared/IrBrandRow';
+import { IrBrandRow } from '../common/IrBrandRow';
 
 export const OUTPUT_TARGET_OPTIONS: Option<OutputTarget>[] = [
   { value: 'shutter', label: 'Shutter' },

@@ -7,10 +7,10 @@ import { selectSessionById } from '@/store/sessions/sessionSelectors';
 import { startSession } from '@/store/sessions/startSession';
 
 import { RemoteButton } from './RemoteButton';
+import { describeOutcome, describeProgress, getSessionTitle } from '../common/sessionText';
+import { useCanStart } from '../common/useCanStart';
+import { useNow } from '../common/useNow';
 import { useStopSession } from '../session/useStopSession';
-import { describeOutcome, describeProgress, getSessionTitle } from '../shared/sessionText';
-import { useCanStart } from '../shared/useCanStart';
-import { useNow } from '../shared/useNow';
 
 function StopControl({ session }: { session: Session }): ReactElement {
   const nowMs = useNow();

@@ -9,14 +9,14 @@ import { ChipGroup } from '@/ui/ChipGroup';
 
 import { ReleaseControl } from './ReleaseControl';
 import { SingleShotControl } from './SingleShotControl';
+import { HelpButton } from '../common/HelpButton';
+import { StackScreen } from '../common/StackScreen';
+import { StartBlockerBanner } from '../common/StartBlockerBanner';
 import { SavePresetButton } from '../presets/SavePresetButton';
 import { SessionBanners } from '../session/SessionBanners';
 import { ModeFields } from '../setup/ModeFields';
 import { OutputSection } from '../setup/OutputSection';
 import { useRememberedModeForm } from '../setup/useModeForm';
-import { HelpButton } from '../shared/HelpButton';
-import { StackScreen } from '../shared/StackScreen';
-import { StartBlockerBanner } from '../shared/StartBlockerBanner';
 
 const MODE_OPTIONS = Object.values(RELEASE_MODES).map(({ mode, title }) => ({
   value: mode,

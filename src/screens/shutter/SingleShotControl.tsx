@@ -7,7 +7,7 @@ import { selectDeviceSession, selectStartBlocker } from '@/store/sessions/sessio
 import { endSingleShotRun, fireSingleShot } from '@/store/sessions/singleShots';
 
 import { RemoteButton } from './RemoteButton';
-import { useServices } from '../shared/useServices';
+import { useServices } from '../common/useServices';
 
 export function SingleShotControl(): ReactElement {
   const dispatch = useAppDispatch();

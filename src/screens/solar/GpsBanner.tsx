@@ -8,7 +8,7 @@ import { selectIsPermissionDenied } from '@/store/permissionsSlice';
 import { Banner } from '@/ui/Banner';
 
 import type { GpsStatus } from './useLocationInput';
-import { useServices } from '../shared/useServices';
+import { useServices } from '../common/useServices';
 
 const FAILURE_TEXTS: Record<
   PositionFailure,

@@ -6,7 +6,7 @@ import { formatCountdown, SOLAR_EVENT_LABELS } from '@/domain/calculators/solarT
 import type { Coordinates } from '@/domain/coordinates';
 import { Text } from '@/ui/Text';
 
-import { useNow } from '../shared/useNow';
+import { useNow } from '../common/useNow';
 import { Results } from '../tools/Results';
 
 interface SolarCountdownProps {

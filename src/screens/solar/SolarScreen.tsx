@@ -16,9 +16,9 @@ import { LocationCard } from './LocationCard';
 import { SolarOverview } from './SolarOverview';
 import { SolarTimes } from './SolarTimes';
 import { useLocationInput } from './useLocationInput';
-import { HelpButton } from '../shared/HelpButton';
-import { StackScreen } from '../shared/StackScreen';
-import { useNow } from '../shared/useNow';
+import { HelpButton } from '../common/HelpButton';
+import { StackScreen } from '../common/StackScreen';
+import { useNow } from '../common/useNow';
 
 export function SolarScreen(): ReactElement {
   const router = useRouter();

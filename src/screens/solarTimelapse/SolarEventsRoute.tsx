@@ -12,7 +12,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { LinkRow } from '@/ui/LinkRow';
 import { Section } from '@/ui/Section';
 
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 
 function EventList({ location }: { location: Coordinates }): ReactElement {
   const router = useRouter();

@@ -6,9 +6,9 @@ import { isLongSession } from '@/domain/sessions/sessionTiming';
 import { selectConnectedDevice } from '@/store/device/deviceSelectors';
 import { useAppSelector } from '@/store/hooks';
 
+import { LowBatteryBanner } from '../common/LowBatteryBanner';
+import { useNow } from '../common/useNow';
 import { PlanSection } from '../plan/PlanSection';
-import { LowBatteryBanner } from '../shared/LowBatteryBanner';
-import { useNow } from '../shared/useNow';
 
 /** The plan of a session that starts now and waits for `start`. */
 export function SolarPlan({

@@ -11,7 +11,7 @@ import { SOLAR_EVENT_LABELS } from '@/domain/calculators/solarText';
 import { formatZonedDateTime, type TimeZone } from '@/domain/calculators/timeZone';
 import { Banner } from '@/ui/Banner';
 
-import { useNow } from '../shared/useNow';
+import { useNow } from '../common/useNow';
 
 /** Says why the first shot cannot be at the chosen time, if it cannot. */
 export function SolarStartBanner({

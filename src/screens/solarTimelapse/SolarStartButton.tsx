@@ -9,8 +9,8 @@ import { formatCountdown } from '@/domain/calculators/solarText';
 import type { ModeConfig } from '@/domain/modes/modes';
 import { Text } from '@/ui/Text';
 
-import { StartSessionButton } from '../shared/StartSessionButton';
-import { useNow } from '../shared/useNow';
+import { StartSessionButton } from '../common/StartSessionButton';
+import { useNow } from '../common/useNow';
 
 interface SolarStartButtonProps {
   config: ModeConfig | null;

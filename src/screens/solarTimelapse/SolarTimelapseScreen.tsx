@@ -12,13 +12,13 @@ import { ValueRow } from '@/ui/ValueRow';
 import { SolarPlan } from './SolarPlan';
 import { SolarStartBanner } from './SolarStartBanner';
 import { SolarStartButton } from './SolarStartButton';
+import { HelpButton } from '../common/HelpButton';
+import { StackScreen } from '../common/StackScreen';
+import { StartBlockerBanner } from '../common/StartBlockerBanner';
 import { FormFields } from '../form/FormFields';
 import { ModeFields } from '../setup/ModeFields';
 import { OutputSection } from '../setup/OutputSection';
 import { useRememberedModeForm } from '../setup/useModeForm';
-import { HelpButton } from '../shared/HelpButton';
-import { StackScreen } from '../shared/StackScreen';
-import { StartBlockerBanner } from '../shared/StartBlockerBanner';
 import { useCalculatorForm } from '../tools/useCalculatorForm';
 
 const FIELDS_WITHOUT_DELAY = MODES.timelapse.fields.filter(({ key }) => key !== 'startDelayS');

@@ -6,7 +6,7 @@ import type { Stat } from '@/ui/Stats';
 import { SPACING } from '@/ui/theme';
 
 import { Results } from './Results';
-import { type ScreenProps, StackScreen } from '../shared/StackScreen';
+import { type ScreenProps, StackScreen } from '../common/StackScreen';
 
 /** Below this window height, pinned results and the keyboard would leave no room for a field. */
 const MIN_PINNED_WINDOW_HEIGHT = 640;

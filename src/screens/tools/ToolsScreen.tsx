@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { RowCard } from '@/ui/Card';
 import { LinkRow } from '@/ui/LinkRow';
 
-import { TabScreen } from '../shared/TabScreen';
+import { TabScreen } from '../common/TabScreen';
 
 const CALCULATORS = [
   {

@@ -16,9 +16,9 @@ import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
 
 import { RecordingProgress } from './RecordingProgress';
+import { StackScreen } from '../common/StackScreen';
 import { PermissionNotice } from '../phoneTrigger/PermissionNotice';
 import { PhoneMeter } from '../phoneTrigger/PhoneMeter';
-import { StackScreen } from '../shared/StackScreen';
 
 const PROBLEM_TEXTS: Record<EnrollmentProblem, BannerProps> = {
   tooShort: { title: 'That was too short', message: 'Use three or more syllables.' },

@@ -12,7 +12,7 @@ const REPLY_TIMEOUT_MS = 3000;
 const STATUS_ATTEMPT_COUNT = 3;
 
 /** `errorCode` is null if no reply came. */
-export type StartResult =
+type StartResult =
   { isStarted: true; status: DeviceStatus } | { isStarted: false; errorCode: string | null };
 
 /**

@@ -22,7 +22,3 @@ export class LinkError extends Error {
     this.code = code;
   }
 }
-
-export function getLinkErrorCode(error: unknown): LinkErrorCode | null {
-  return error instanceof LinkError ? error.code : null;
-}

@@ -8,7 +8,7 @@ import {
   parseDocument,
 } from './parseDocument';
 
-export interface LoadResult<Data> {
+interface LoadResult<Data> {
   data: Data;
   /** Why a file was preserved under another name, if one was. */
   problem: DocumentProblem | null;

@@ -1,4 +1,4 @@
-import { addSquare, getRoomLuma, renderPlane } from '@test/lumaScenes';
+import { addSquare, getRoomLuma, renderPlane } from '@test/helpers/lumaScenes';
 
 import { sampleLumaGrid } from './lumaGrid';
 

@@ -1,5 +1,5 @@
 import { createGaussianNoise } from '@dev/fakes/gaussianNoise';
-import { addSquare, getRoomLuma, renderPlane, type Scene } from '@test/lumaScenes';
+import { addSquare, getRoomLuma, renderPlane, type Scene } from '@test/helpers/lumaScenes';
 
 import { sampleLumaGrid } from './lumaGrid';
 import { createMotionDetector } from './motionDetector';

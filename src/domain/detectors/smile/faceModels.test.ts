@@ -1,4 +1,4 @@
-import { createDetectionOutputs, createLandmarkOutputs } from '@test/faceModelOutputs';
+import { createDetectionOutputs, createLandmarkOutputs } from '@test/helpers/faceModelOutputs';
 
 import type { CameraImage } from './cameraImage';
 import { cropDetectionInput, decodeFaceRegions } from './faceDetectionModel';
