@@ -43,7 +43,7 @@ describe('createDistanceDetector', () => {
     }
   });
 
-  it.each([1.25, 5, 20])('detects 40 ± 1 steps of 25 m in 1,000 m at %d m/s', (speedMps) => {
+  it.each([1.25, 5, 20, 25])('detects 40 ± 1 steps of 25 m in 1,000 m at %d m/s', (speedMps) => {
     const track = createTrack(1000 / speedMps, (timeS) => createFix(timeS, speedMps * timeS));
 
     expect([39, 40, 41]).toContain(runDetector(addDrift(track, 3, 0.9)).detectionCount);

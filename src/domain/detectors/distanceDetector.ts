@@ -27,10 +27,14 @@ export function isUsableAccuracy(accuracyM: number | null): accuracyM is number 
   return accuracyM !== null && accuracyM >= 0 && accuracyM <= MAX_ACCURACY_M;
 }
 
-/** Detects each multiple of `distanceM` travelled. A fix that passes several is one detection. */
+/**
+ * Detects each multiple of `distanceM` travelled, at most once a fix. If a fix passes several, one
+ * more is made up while travel continues, so jitter loses no step when a step takes about one fix.
+ */
 export function createDistanceDetector(distanceM: number): DistanceDetector {
   let odometer: Odometer | null = null;
   let travelledM = 0;
+  let detectedStepCount = 0;
 
   return {
     processSample(fix) {
@@ -43,10 +47,15 @@ export function createDistanceDetector(distanceM: number): DistanceDetector {
         speedMps,
         timeMs,
       };
-      const previousStepCount = Math.floor(travelledM / distanceM);
+      const previousM = travelledM;
       odometer ??= createOdometer(odometerFix);
       travelledM = odometer.addFix(odometerFix);
-      return Math.floor(travelledM / distanceM) > previousStepCount;
+      const stepCount = Math.floor(travelledM / distanceM);
+      const hasAdvanced =
+        stepCount > Math.floor(previousM / distanceM) || travelledM - previousM >= distanceM / 2;
+      if (stepCount === detectedStepCount || !hasAdvanced) return false;
+      detectedStepCount = Math.max(detectedStepCount + 1, stepCount - 1);
+      return true;
     },
     getReading: () => ({ level: (100 * (travelledM % distanceM)) / distanceM, threshold: 100 }),
     getTravelledM: () => travelledM,
