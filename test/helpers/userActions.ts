@@ -23,6 +23,12 @@ export function pressButton(name: string | RegExp): Promise<void> {
   return pressRole('button', name);
 }
 
+/** Waits first, because Stop ignores a tap that follows Start like the second of a double tap. */
+export async function pressStop(): Promise<void> {
+  await advanceTime(500);
+  await pressButton('Stop');
+}
+
 export function selectOption(name: string): Promise<void> {
   return pressRole('radio', name);
 }

@@ -10,6 +10,7 @@ import {
   goBack,
   openTab,
   pressButton,
+  pressStop,
   selectOption,
 } from '@test/helpers/userActions';
 
@@ -106,7 +107,7 @@ describe('a sweep', () => {
 
   it('prepares a finer sweep around a frame picked after Stop', async () => {
     await runSweep(AFTER_FRAME_3_MS);
-    await pressButton('Stop');
+    await pressStop();
 
     await selectOption('3');
     await pressButton('Sweep finer');

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { relaunchApp, renderModeSetup, renderRunningSession } from '@test/helpers/renderApp';
-import { advanceTime, goBack, openTab, pressButton, selectOption } from '@test/helpers/userActions';
+import {
+  advanceTime,
+  goBack,
+  openTab,
+  pressButton,
+  pressStop,
+  selectOption,
+} from '@test/helpers/userActions';
 
 async function renderHistoryWithOneEntry() {
   const app = await renderRunningSession('Timelapse', { Interval: '2', Shots: '3' });
@@ -61,7 +68,7 @@ describe('HistoryScreen', () => {
     await renderModeSetup('Timelapse');
     await selectOption('Clouds');
     await pressButton('Start');
-    await pressButton('Stop');
+    await pressStop();
     await pressButton('Stop session');
     await goBack();
 

@@ -10,6 +10,7 @@ import {
   goBack,
   openTab,
   pressButton,
+  pressStop,
 } from '@test/helpers/userActions';
 
 async function renderRunningMode(title: string) {
@@ -96,7 +97,7 @@ it('links to location services when the location fails', async () => {
 
 it('fires in a session that Run again starts', async () => {
   const { services } = await renderRunningMode('Shake');
-  await pressButton('Stop');
+  await pressStop();
   await pressButton('Run again');
   await advanceTime(ARMING_MS);
 
@@ -106,7 +107,7 @@ it('fires in a session that Run again starts', async () => {
 });
 
 it.each([
-  ['Stop', () => pressButton('Stop')],
+  ['Stop', () => pressStop()],
   ['leaving the screen', goBack],
 ])('releases the camera and the keep-awake lock on %s', async (_, endSession) => {
   const { services, store } = await renderRunningMode('Motion');

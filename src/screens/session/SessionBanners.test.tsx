@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderModeSetup, renderRunningSession } from '@test/helpers/renderApp';
-import { advanceTime, changeEnvironment, pressButton } from '@test/helpers/userActions';
+import { advanceTime, changeEnvironment, pressButton, pressStop } from '@test/helpers/userActions';
 
 async function stopWhileOutOfRange() {
   const app = await renderRunningSession('HDR');
   await changeEnvironment(() => app.simulator.setInRange(false));
-  await pressButton('Stop');
+  await pressStop();
   return app;
 }
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { relaunchApp, renderRunningSession } from '@test/helpers/renderApp';
-import { advanceTime, goBack, pressButton } from '@test/helpers/userActions';
+import { advanceTime, goBack, pressButton, pressStop } from '@test/helpers/userActions';
 
 describe('SessionScreen', () => {
   it('shows the elapsed time, the remaining time and the end time', async () => {
@@ -17,15 +17,23 @@ describe('SessionScreen', () => {
   it('stops a short session at once', async () => {
     await renderRunningSession('HDR');
 
-    await pressButton('Stop');
+    await pressStop();
 
     expect(screen.getByText('Stopped')).toBeOnTheScreen();
+  });
+
+  it('ignores the second tap of a double tap on Start, which lands on Stop', async () => {
+    const { simulator } = await renderRunningSession('HDR');
+
+    await pressButton('Stop');
+
+    expect(simulator.getSnapshot().state).toBe('running');
   });
 
   it('leaves a long session running if the Stop is cancelled', async () => {
     const { simulator } = await renderRunningSession('Star trail');
 
-    await pressButton('Stop');
+    await pressStop();
     await pressButton('Cancel');
 
     expect(simulator.getSnapshot().state).toBe('running');
@@ -34,7 +42,7 @@ describe('SessionScreen', () => {
   it('stops a long session once the Stop is confirmed', async () => {
     await renderRunningSession('Star trail');
 
-    await pressButton('Stop');
+    await pressStop();
     await pressButton('Stop session');
 
     expect(screen.getByText('Stopped')).toBeOnTheScreen();
@@ -43,7 +51,7 @@ describe('SessionScreen', () => {
   it('plays haptic feedback on start and stop', async () => {
     const { services } = await renderRunningSession('HDR');
 
-    await pressButton('Stop');
+    await pressStop();
 
     expect(services.haptics.getPlayedFeedback()).toEqual(['start', 'stop']);
   });

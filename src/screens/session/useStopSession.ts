@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { classifyStopTap } from '@/domain/sessions/classifyStopTap';
 import type { Session } from '@/domain/sessions/session';
-import { needsStopConfirmation } from '@/domain/sessions/stopConfirmation';
 import { useAppDispatch } from '@/store/hooks';
 import { stopSession } from '@/store/sessions/stopSession';
 import { useConfirmation } from '@/ui/useConfirmation';
@@ -17,7 +17,9 @@ export function useStopSession(session: Session): StopControl {
 
   function requestStop(): void {
     const onConfirm = (): void => dispatch(stopSession(session.id));
-    if (!needsStopConfirmation(session, Date.now())) return onConfirm();
+    const response = classifyStopTap(session, Date.now());
+    if (response === 'ignore') return;
+    if (response === 'stop') return onConfirm();
     askConfirmation({
       title: 'Stop this session?',
       message: "The shots taken so far stay on your camera, but the session can't be resumed.",
