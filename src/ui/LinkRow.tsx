@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { RowLabel } from './RowLabel';
 import { SPACING } from './theme';
 import { Touchable } from './Touchable';
 
@@ -31,15 +31,10 @@ export function LinkRow({
     <View style={styles.row}>
       <Touchable onPress={onPress} style={[styles.row, styles.link]}>
         {icon && <Icon icon={icon} />}
-        <View style={styles.label}>
-          <Text>{label}</Text>
-          {caption !== undefined && (
-            <Text variant="caption" color="textMuted">
-              {caption}
-            </Text>
-          )}
+        <View style={styles.content}>
+          <RowLabel label={label} caption={caption} />
+          {detail}
         </View>
-        {detail}
         {!detail && !action && <Icon icon={ChevronRight} color="textMuted" size={20} />}
       </Touchable>
       {action}
@@ -49,6 +44,6 @@ export function LinkRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  link: { flex: 1, minHeight: 54, gap: SPACING.md, paddingVertical: SPACING.sm },
-  label: { flex: 1, gap: 2 },
+  link: { flex: 1, minHeight: 54, gap: SPACING.md, paddingVertical: SPACING.xs },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
 });

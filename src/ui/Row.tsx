@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ErrorText } from './ErrorText';
-import { Text } from './Text';
+import { RowLabel } from './RowLabel';
 import { MIN_TOUCH_SIZE, SPACING } from './theme';
-
-const MIN_LABEL_WIDTH = 72;
 
 interface RowProps {
   label: string;
@@ -16,18 +14,10 @@ interface RowProps {
 
 /** A label with its control or value, which moves to a line of its own if there is no room. */
 export function Row({ label, caption, error, children }: RowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        <View style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
-          <Text>{label}</Text>
-          {caption !== undefined && (
-            <Text variant="caption" color="textMuted">
-              {caption}
-            </Text>
-          )}
-        </View>
+        <RowLabel label={label} caption={caption} />
         <View style={styles.control}>{children}</View>
       </View>
       <ErrorText message={error} />
@@ -45,6 +35,5 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: SPACING.xs,
   },
-  label: { flexGrow: 1, paddingVertical: SPACING.xs },
   control: { maxWidth: '100%', marginLeft: 'auto', flexDirection: 'row', alignItems: 'center' },
 });

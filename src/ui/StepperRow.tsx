@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { type KeyboardTypeOptions, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { IconButton } from './IconButton';
@@ -27,6 +27,9 @@ export function StepperRow(props: StepperRowProps): ReactElement {
   const { label, caption, error, text, previousText, nextText, keyboardType, onChange } = props;
   const { fontScale } = useWindowDimensions();
   const width = Math.max(MIN_INPUT_WIDTH, text.length * CHARACTER_WIDTH) * fontScale;
+  // Android selects all text at the first layout of a focused input, so a resize in mid-entry would
+  // make the next keystroke replace what was typed.
+  const [focusedWidth, setFocusedWidth] = useState<number | null>(null);
   return (
     <Row label={label} caption={caption} error={error}>
       <IconButton
@@ -43,7 +46,8 @@ export function StepperRow(props: StepperRowProps): ReactElement {
         keyboardType={keyboardType}
         autoCapitalize="none"
         selectTextOnFocus
-        style={[styles.input, { width }]}
+        onFocusChange={(isFocused) => setFocusedWidth(isFocused ? width : null)}
+        style={[styles.input, { width: focusedWidth ?? width }]}
       />
       <IconButton
         isFilled

@@ -1,5 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { TextInput as NativeTextInput, StyleSheet, type TextInputProps } from 'react-native';
+import {
+  TextInput as NativeTextInput,
+  StyleSheet,
+  type TextInputProps as NativeTextInputProps,
+} from 'react-native';
 
 import { textStyles } from './Text';
 import { MIN_TOUCH_SIZE, RADIUS, useTheme } from './theme';
@@ -7,12 +11,19 @@ import { MIN_TOUCH_SIZE, RADIUS, useTheme } from './theme';
 /** Alpha for the selection highlight, under which the text must stay legible. */
 const SELECTION_ALPHA_HEX = '80';
 
-export function TextInput({
-  style,
-  ...props
-}: Omit<TextInputProps, 'onFocus' | 'onBlur'>): ReactElement {
+interface TextInputProps extends Omit<NativeTextInputProps, 'onFocus' | 'onBlur'> {
+  onFocusChange?: (isFocused: boolean) => void;
+}
+
+export function TextInput({ style, onFocusChange, ...props }: TextInputProps): ReactElement {
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+
+  function handleFocusChange(newIsFocused: boolean): void {
+    setIsFocused(newIsFocused);
+    onFocusChange?.(newIsFocused);
+  }
+
   return (
     <NativeTextInput
       autoCorrect={false}
@@ -21,8 +32,8 @@ export function TextInput({
       placeholderTextColor={colors.textMuted}
       selectionColor={colors.accent + SELECTION_ALPHA_HEX}
       cursorColor={colors.accent}
-      onFocus={() => setIsFocused(true)}
-      onBlur={() => setIsFocused(false)}
+      onFocus={() => handleFocusChange(true)}
+      onBlur={() => handleFocusChange(false)}
       style={[
         styles.input,
         textStyles.strong,

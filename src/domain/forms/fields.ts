@@ -48,10 +48,12 @@ interface OptionalGroupField extends BaseField {
 }
 
 /** An array of 1 to `maxCount` objects. */
-interface ListField extends BaseField {
+export interface ListField extends BaseField {
   kind: 'list';
   itemLabel: string;
   maxCount: number;
+  /** The member that separates an item from the next, and so has no effect in the last. */
+  separatorKey: string;
   fields: QuantityField[];
   defaultValues: FieldValues;
 }

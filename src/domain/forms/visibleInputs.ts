@@ -1,4 +1,4 @@
-import type { Field } from './fields';
+import type { Field, ListField } from './fields';
 import { type FormValue, type FormValues, getInputName } from './formValues';
 
 export interface VisibleInput {
@@ -7,29 +7,42 @@ export interface VisibleInput {
   value: FormValue | undefined;
 }
 
-/** Returns one entry for each row of the form: a group or list is followed by its members. */
-export function listVisibleInputs(fields: Field[], formValues: FormValues): VisibleInput[] {
-  function createInput(field: Field, parentPath: PropertyKey[]): VisibleInput {
+/**
+ * Returns one entry for each row of the form: a group or list is followed by its members.
+ * An input without an effect is hidden, unless it has an error that the user must correct.
+ */
+export function listVisibleInputs(
+  fields: Field[],
+  formValues: FormValues,
+  errors: Record<string, string> = {},
+): VisibleInput[] {
+  const inputs: VisibleInput[] = [];
+
+  function addInput(field: Field, parentPath: PropertyKey[], hasEffect: boolean): void {
     const name = getInputName([...parentPath, field.key]);
-    return { name, field, value: formValues[name] };
+    if (hasEffect || name in errors) inputs.push({ name, field, value: formValues[name] });
   }
 
-  function listMembers(field: Field): VisibleInput[] {
-    if (field.kind === 'optionalGroup' && formValues[field.key]) {
-      return field.fields.map((member) => createInput(member, [field.key]));
+  function addListItems({ key, itemLabel, separatorKey, fields: members }: ListField): void {
+    const itemCount = Number(formValues[key]);
+    for (let index = 0; index < itemCount; index++) {
+      for (const member of members) {
+        const label = `${itemLabel} ${index + 1} ${member.label}`;
+        addInput(
+          { ...member, label },
+          [key, index],
+          member.key !== separatorKey || index < itemCount - 1,
+        );
+      }
     }
-    if (field.kind !== 'list') return [];
-    return Array.from({ length: Number(formValues[field.key]) }, (_, index) =>
-      field.fields.map((member) =>
-        createInput({ ...member, label: `${field.itemLabel} ${index + 1} ${member.label}` }, [
-          field.key,
-          index,
-        ]),
-      ),
-    ).flat();
   }
 
-  return fields
-    .filter(({ visibleWhen }) => !visibleWhen || formValues[visibleWhen.key] === visibleWhen.value)
-    .flatMap((field) => [createInput(field, []), ...listMembers(field)]);
+  for (const field of fields) {
+    const { key, visibleWhen } = field;
+    addInput(field, [], !visibleWhen || formValues[visibleWhen.key] === visibleWhen.value);
+    if (field.kind === 'list') addListItems(field);
+    if (field.kind === 'optionalGroup' && formValues[key])
+      field.fields.forEach((member) => addInput(member, [key], true));
+  }
+  return inputs;
 }

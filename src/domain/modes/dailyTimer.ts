@@ -69,7 +69,6 @@ export const DAILY_TIMER_MODE = defineMode({
   fields: [
     { kind: 'time', key: 'startTime', label: 'Start time' },
     { kind: 'time', key: 'endTime', label: 'End time' },
-    createQuantityField(dailyTimerSchema, 'intervalS', 'Photo interval', 'seconds'),
     {
       kind: 'choice',
       key: 'kind',
@@ -78,6 +77,10 @@ export const DAILY_TIMER_MODE = defineMode({
         { value: 'photo', label: 'Photos' },
         { value: 'video', label: 'Video' },
       ],
+    },
+    {
+      ...createQuantityField(dailyTimerSchema, 'intervalS', 'Photo interval', 'seconds'),
+      visibleWhen: { key: 'kind', value: 'photo' },
     },
   ],
 });

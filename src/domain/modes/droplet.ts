@@ -42,6 +42,7 @@ export const DROPLET_MODE = defineMode({
       label: 'Drops',
       itemLabel: 'Drop',
       maxCount: MAX_DROP_COUNT,
+      separatorKey: 'gapMs',
       defaultValues: DEFAULT_DROP,
       fields: [
         createQuantityField(dropSchema, 'valveOpenMs', 'valve open', 'milliseconds'),

@@ -112,4 +112,13 @@ describe('DeviceScreen', () => {
 
     expect(environment.simulator.getSnapshot().state).toBe('stopped');
   });
+
+  it('clears the nearby devices when Bluetooth is turned off', async () => {
+    const { services } = await renderApp();
+    await pressButton('Scan');
+
+    await changeEnvironment(() => services.transport.setBluetoothState('off'));
+
+    expect(screen.queryByText('Nearby triggers')).not.toBeOnTheScreen();
+  });
 });

@@ -10,7 +10,7 @@ export function FormFields({ form }: { form: FieldsForm }): ReactElement | null 
   if (form.fields.length === 0) return null;
   return (
     <RowCard>
-      {listVisibleInputs(form.fields, form.formValues).map((input) => (
+      {listVisibleInputs(form.fields, form.formValues, form.errors).map((input) => (
         <FieldRow key={input.name} {...input} api={form.api} error={form.errors[input.name]} />
       ))}
     </RowCard>

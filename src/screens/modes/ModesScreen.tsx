@@ -34,7 +34,7 @@ export function ModesScreen(): ReactElement {
           <LinkRow
             icon={BluetoothOff}
             label="Connect a trigger"
-            caption="The greyed modes need one"
+            caption="The dimmed modes need one"
             onPress={() => router.navigate('/')}
           />
         </RowCard>

@@ -14,6 +14,14 @@ describe('SessionScreen', () => {
     expect(screen.getByLabelText('Ends at: 12:10')).toBeOnTheScreen();
   });
 
+  it('counts down to the first shot during a start delay', async () => {
+    await renderRunningSession('Timelapse', { 'Start delay': '1 h' });
+
+    await advanceTime(10_000);
+
+    expect(screen.getByLabelText('First shot in: 59:50')).toBeOnTheScreen();
+  });
+
   it('stops a short session at once', async () => {
     await renderRunningSession('HDR');
 

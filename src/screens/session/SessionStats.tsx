@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { formatTimespan } from '@/domain/format/formatDuration';
 import { formatDateTime } from '@/domain/format/formatTime';
 import { findNextDailyShotTime } from '@/domain/modes/dailyTimer';
+import { planSession } from '@/domain/modes/sessionPlan';
 import { isSessionActive, type Session } from '@/domain/sessions/session';
 import { calculateTiming } from '@/domain/sessions/sessionTiming';
 import { Card } from '@/ui/Card';
@@ -24,8 +25,9 @@ function listStats(session: Session, nowMs: number): Stat[] {
     return [elapsed, { label: 'Next shot', value: formatDateTime(nextShotTime, nowMs) }];
   }
   if (remainingMs === null) return [started, elapsed];
+  const waitMs = (planSession(config)?.getShot(0).startMs ?? 0) - elapsedMs;
   return [
-    elapsed,
+    waitMs > 0 ? { label: 'First shot in', value: formatWholeSeconds(waitMs) } : elapsed,
     { label: 'Remaining', value: formatWholeSeconds(remainingMs) },
     { label: 'Total', value: formatTimespan(elapsedMs + remainingMs) },
     { label: 'Ends at', value: formatDateTime(startedAt + elapsedMs + remainingMs, nowMs) },

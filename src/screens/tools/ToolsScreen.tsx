@@ -15,13 +15,13 @@ const CALCULATORS = [
     name: 'depth-of-field',
     icon: Focus,
     label: 'Depth of field',
-    caption: 'What is sharp, and the hyperfocal distance',
+    caption: 'Sharp range and hyperfocal distance',
   },
   {
     name: 'nd-filter',
     icon: Contrast,
     label: 'ND filter',
-    caption: 'The exposure behind one filter or a stack',
+    caption: 'Exposure with one filter or a stack',
   },
   {
     name: 'star-scape',

@@ -3,6 +3,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { NearbyDevice } from '@/services/link/bleTransport';
 import type { LinkErrorCode } from '@/services/link/linkError';
 
+import { bluetoothStateChanged } from './deviceSlice';
+
 interface ScanState {
   status: 'idle' | 'scanning' | 'finished';
   /** In order of discovery, so that a row does not move under the user's finger. */
@@ -30,6 +32,10 @@ export const scanSlice = createSlice({
       state.errorCode = errorCode;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(bluetoothStateChanged, (state, { payload }) =>
+      payload === 'on' ? state : initialState,
+    ),
 });
 
 export const { scanStarted, deviceFound, scanFinished, scanFailed } = scanSlice.actions;
