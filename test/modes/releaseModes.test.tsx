@@ -64,7 +64,7 @@ describe('Single', () => {
 
     await pressButton('Fire');
 
-    expect(screen.getByText(/didn't confirm that shot/)).toBeOnTheScreen();
+    expect(screen.getByText(/didn’t confirm that shot/)).toBeOnTheScreen();
   });
 
   it('disables the button while the device is out of range', async () => {

@@ -36,7 +36,7 @@ export const INTERVAL_MODES = {
   video: defineMode({
     mode: 'video',
     title: 'Video',
-    summary: "Records past the camera's time limit by restarting it.",
+    summary: 'Records past the camera’s time limit by restarting it.',
     paramsSchema: videoSchema,
     defaultParams: { totalMin: 60, segmentMin: 29 },
     fields: [

@@ -10,5 +10,5 @@ export function findOutputProblem(
     return undefined;
   return device.outputMethod === 'ir'
     ? 'A flash needs the cable. Choose Cable, or fire the shutter.'
-    : "This trigger can't be switched to a flash. Choose Shutter.";
+    : 'This trigger can’t be switched to a flash. Choose Shutter.';
 }

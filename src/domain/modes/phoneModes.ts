@@ -102,7 +102,7 @@ export const PHONE_MODES = {
   phoneMotion: defineMode({
     mode: 'phoneMotion',
     title: 'Motion',
-    summary: "Fires when something moves in front of the phone's camera.",
+    summary: 'Fires when something moves in front of the phone’s camera.',
     paramsSchema: motionSchema,
     defaultParams: { ...SENSITIVE_DEFAULTS, armingDelayS: 3 },
     fields: [

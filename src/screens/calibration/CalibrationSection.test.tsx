@@ -47,9 +47,9 @@ it('shows live readings without calling the trigger busy', async () => {
 });
 
 it.each([
-  { modeTitle: 'Laser', reading: 4, message: "The laser isn't reaching the sensor" },
-  { modeTitle: 'Sound', reading: 97, message: "It's too loud here" },
-  { modeTitle: 'Light', reading: 97, message: "It's too bright here" },
+  { modeTitle: 'Laser', reading: 4, message: 'The laser isn’t reaching the sensor' },
+  { modeTitle: 'Sound', reading: 97, message: 'It’s too loud here' },
+  { modeTitle: 'Light', reading: 97, message: 'It’s too bright here' },
   { modeTitle: 'Aux', reading: 97, message: 'The level leaves no room for a threshold' },
 ])('says why $modeTitle has no proposal', async ({ modeTitle, reading, message }) => {
   const simulator = await startCalibration(modeTitle);

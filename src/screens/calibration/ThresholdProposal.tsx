@@ -15,18 +15,18 @@ function describeMissingProposal({ mode, params }: ModeConfig): BannerProps {
   switch (mode) {
     case 'laser':
       return {
-        title: "The laser isn't reaching the sensor",
+        title: 'The laser isn’t reaching the sensor',
         message: 'Aim it until the level is high and steady.',
       };
     case 'sound':
       return {
-        title: "It's too loud here",
+        title: 'It’s too loud here',
         message: 'A bang would not stand out. Reduce the noise or move the trigger away from it.',
       };
     case 'light':
       return params.direction === 'high'
-        ? { title: "It's too bright here", message: 'Shade the sensor or dim the room.' }
-        : { title: "It's too dark here", message: 'Point the sensor at a light.' };
+        ? { title: 'It’s too bright here', message: 'Shade the sensor or dim the room.' }
+        : { title: 'It’s too dark here', message: 'Point the sensor at a light.' };
     default:
       return {
         title: 'The level leaves no room for a threshold',

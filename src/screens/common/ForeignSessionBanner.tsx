@@ -15,7 +15,7 @@ export function ForeignSessionBanner(): ReactElement | null {
   function confirmStop(): void {
     askConfirmation({
       title: 'Stop that session?',
-      message: "It may be someone else's shoot, and it can't be resumed.",
+      message: 'It may be someone else’s shoot, and it can’t be resumed.',
       confirmLabel: 'Stop session',
       onConfirm: () => dispatch(stopForeignSession()),
     });

@@ -16,7 +16,7 @@ describe('StorageBanners', () => {
   it('shows a failed save', async () => {
     await changeSettingOnFullDisk();
 
-    expect(screen.getByText("Couldn't save your settings")).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t save your settings')).toBeOnTheScreen();
   });
 
   it('saves again on request', async () => {
@@ -26,7 +26,7 @@ describe('StorageBanners', () => {
     await pressButton('Try again');
 
     expect(fileSystem.getFiles()['settings.json']).toContain('"units":"imperial"');
-    expect(screen.queryByText(/Couldn't save/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(/Couldn’t save/)).not.toBeOnTheScreen();
   });
 
   it.each([

@@ -29,7 +29,7 @@ export function StorageBanners(): ReactElement {
       {unsavedNames.length > 0 && (
         <Banner
           tone="danger"
-          title={`Couldn't save your ${unsavedNames.map((name) => DOCUMENT_LABELS[name]).join(', ')}`}
+          title={`Couldn’t save your ${unsavedNames.map((name) => DOCUMENT_LABELS[name]).join(', ')}`}
           message="The phone may be full. Free some space before you close the app."
           action={{ label: 'Try again', onPress: () => void dispatch(retryFailedSaves()) }}
         />
@@ -37,7 +37,7 @@ export function StorageBanners(): ReactElement {
       {loadProblems.map(({ name, problem }) => (
         <Banner
           key={name}
-          title={`Couldn't read all of your ${DOCUMENT_LABELS[name]}`}
+          title={`Couldn’t read all of your ${DOCUMENT_LABELS[name]}`}
           message={`${PROBLEM_MESSAGES[problem]} The original is kept on this phone.`}
           action={{ label: 'Dismiss', onPress: () => dispatch(loadProblemDismissed(name)) }}
         />

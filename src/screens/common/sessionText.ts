@@ -27,7 +27,7 @@ const END_OUTCOMES: Record<EndReason, Outcome> = {
     message: 'It may have kept shooting. Switch it off, or connect to it and the app will stop it.',
   },
   startFailed: {
-    title: "The session didn't start",
+    title: 'The session didn’t start',
     message: 'Move closer to the trigger and try again.',
   },
   deviceError: {
@@ -51,7 +51,7 @@ const END_OUTCOMES: Record<EndReason, Outcome> = {
     message: 'This kind of session needs the app to stay open.',
   },
   sensorFailed: {
-    title: "The phone's sensor stopped",
+    title: 'The phone’s sensor stopped',
     message: 'Close other apps that may be using it, then try again.',
   },
   noReadings: {
@@ -59,7 +59,7 @@ const END_OUTCOMES: Record<EndReason, Outcome> = {
     message: 'Check the sensor and its cable, move closer to the trigger and try again.',
   },
   frameUnconfirmed: {
-    title: "The trigger didn't confirm a frame",
+    title: 'The trigger didn’t confirm a frame',
     message: 'The sweep ended there, so that the frame numbers stay right. Keep the phone closer.',
   },
 };
@@ -74,9 +74,9 @@ export function describeDeviceError(errorCode: string): Outcome {
     case 'BUSY':
       return { title: 'The trigger was busy', message: 'Stop its other session, then try again.' };
     case 'INVALID_PARAMS':
-      return { title: "The trigger can't use these settings", message: 'Edit them and try again.' };
+      return { title: 'The trigger can’t use these settings', message: 'Edit them and try again.' };
     case 'LOW_BATTERY':
-      return { title: "The trigger's battery is too low", message: 'Charge it, then try again.' };
+      return { title: 'The trigger’s battery is too low', message: 'Charge it, then try again.' };
     default:
       return {
         title: `The trigger reported “${errorCode}”`,

@@ -32,12 +32,12 @@ const PROBLEM_TEXTS: Record<Problem, { title: string; message: string; page?: Se
     message: 'This version of Android finds Bluetooth devices only while they are on.',
     page: 'locationServices',
   },
-  scanFailed: { title: "Couldn't scan", message: 'Wait half a minute, then scan again.' },
+  scanFailed: { title: 'Couldn’t scan', message: 'Wait half a minute, then scan again.' },
   connectFailed: {
-    title: "Couldn't connect",
+    title: 'Couldn’t connect',
     message: 'Check that the trigger is on, nearby and not connected to another phone.',
   },
-  notAnswering: { title: "The trigger isn't answering", message: 'Move closer and try again.' },
+  notAnswering: { title: 'The trigger isn’t answering', message: 'Move closer and try again.' },
 };
 
 function selectProblem(state: RootState): Problem | null {

@@ -78,7 +78,7 @@ describe('DeviceScreen', () => {
     await pressButton('Scan');
     await pressButton(/^Trigger 4F2A/);
 
-    expect(screen.getByText("Couldn't connect")).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t connect')).toBeOnTheScreen();
   });
 
   it('stays disconnected after the user cancels a reconnect', async () => {

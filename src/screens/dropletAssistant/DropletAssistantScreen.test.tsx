@@ -82,7 +82,7 @@ describe('a sweep', () => {
 
     await pressButton('Droplet assistant');
 
-    expect(screen.getByText("The flash can't fire")).toBeOnTheScreen();
+    expect(screen.getByText('The flash can’t fire')).toBeOnTheScreen();
   });
 
   it('shows the current frame and its delay', async () => {
@@ -121,7 +121,7 @@ describe('a sweep', () => {
     await changeEnvironment(() => simulator.setInRange(false));
 
     expect(screen.getAllByRole('radio')).toHaveLength(3);
-    expect(screen.getByText(/Frame 3 wasn't confirmed/)).toBeOnTheScreen();
+    expect(screen.getByText(/Frame 3 wasn’t confirmed/)).toBeOnTheScreen();
   });
 
   it('asks for the valve kit', async () => {

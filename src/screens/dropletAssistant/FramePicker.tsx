@@ -25,7 +25,7 @@ export function FramePicker(props: FramePickerProps): ReactElement | null {
         <Text variant="caption" color="textMuted">
           Review the photos on your camera. The first one of this sweep is frame 1.
           {startedFrameCount > confirmedFrameCount &&
-            ` Frame ${startedFrameCount} wasn't confirmed, so your camera may not have it.`}
+            ` Frame ${startedFrameCount} wasn’t confirmed, so your camera may not have it.`}
         </Text>
         <ChipGroup
           label="Best frame"

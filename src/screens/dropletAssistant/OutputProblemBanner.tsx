@@ -14,7 +14,7 @@ export function OutputProblemBanner({ config }: { config: ModeConfig }): ReactEl
   if (problem === undefined) return null;
   return (
     <Banner
-      title="The flash can't fire"
+      title="The flash can’t fire"
       message={problem}
       action={{ label: 'Change the output', onPress: () => router.dismissTo('/setup/droplet') }}
     />

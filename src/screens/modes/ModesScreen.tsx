@@ -55,7 +55,7 @@ export function ModesScreen(): ReactElement {
           <LinkRow
             icon={Camera}
             label="Selfie remote"
-            caption="Shoot with the phone's own camera"
+            caption="Shoot with the phone’s own camera"
             onPress={() => router.push('/selfie')}
           />
         </RowCard>

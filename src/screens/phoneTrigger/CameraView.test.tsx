@@ -15,7 +15,7 @@ async function renderPreview(...buttonNames: (string | RegExp)[]) {
 }
 
 describe.each([
-  { title: 'Smile', buttonNames: ['Smile', 'Start'], errorTitle: "The phone's sensor stopped" },
+  { title: 'Smile', buttonNames: ['Smile', 'Start'], errorTitle: 'The phone’s sensor stopped' },
   { title: 'the selfie remote', buttonNames: [/^Selfie remote/], errorTitle: 'The camera stopped' },
 ])('the camera view of $title', ({ buttonNames, errorTitle }) => {
   it('passes the chosen lens and zoom to the camera', async () => {

@@ -6,11 +6,11 @@ import { Banner, type BannerProps } from '@/ui/Banner';
 
 const PROBLEM_TEXTS: Record<ShotProblem, BannerProps> = {
   fireUnconfirmed: {
-    title: "The trigger didn't confirm the last shot",
+    title: 'The trigger didn’t confirm the last shot',
     message: 'It was not counted. Keep the phone closer to the trigger.',
   },
   captureFailed: {
-    title: "The last photo couldn't be taken",
+    title: 'The last photo couldn’t be taken',
     message: 'Free some space on the phone, and close other apps that use the camera.',
   },
 };

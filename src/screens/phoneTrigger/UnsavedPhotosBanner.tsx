@@ -17,7 +17,7 @@ function DiscardButton(): ReactElement {
   function confirmDiscard(): void {
     askConfirmation({
       title: 'Discard the unsaved photos?',
-      message: "They are not in your library, and can't be brought back.",
+      message: 'They are not in your library, and can’t be brought back.',
       confirmLabel: 'Discard',
       onConfirm: () => dispatch(settingsChanged({ unsavedPhotoUris: [] })),
     });

@@ -24,12 +24,12 @@ function describeDisconnection(session: Session, isSilent: boolean, nowMs: numbe
   }
   if (!session.isStartConfirmed) {
     return {
-      title: "The trigger hasn't confirmed the start",
+      title: 'The trigger hasn’t confirmed the start',
       message: 'Move closer, and the app will check whether it began.',
     };
   }
   return {
-    title: isSilent ? "The trigger isn't answering" : 'Disconnected, session continues',
+    title: isSilent ? 'The trigger isn’t answering' : 'Disconnected, session continues',
     message: `Last count confirmed ${formatWholeSeconds(Math.max(nowMs - session.confirmedAt, 0))} ago`,
   };
 }

@@ -36,7 +36,7 @@ describe('the banners of a session', () => {
     simulator.setSilent(true);
     await advanceTime(189_000);
 
-    expect(screen.getByText("The trigger isn't answering")).toBeOnTheScreen();
+    expect(screen.getByText('The trigger isn’t answering')).toBeOnTheScreen();
   });
 
   it('say that the device restarted', async () => {

@@ -22,7 +22,7 @@ export function useStopSession(session: Session): StopControl {
     if (response === 'stop') return onConfirm();
     askConfirmation({
       title: 'Stop this session?',
-      message: "The shots taken so far stay on your camera, but the session can't be resumed.",
+      message: 'The shots taken so far stay on your camera, but the session can’t be resumed.',
       confirmLabel: 'Stop session',
       onConfirm,
     });

@@ -35,7 +35,7 @@ export function SingleShotControl(): ReactElement {
       label="Fire"
       status={run && formatCount(run.shotsTaken, 'shot')}
       error={
-        hasMissed ? "The trigger didn't confirm that shot. Move closer and try again." : undefined
+        hasMissed ? 'The trigger didn’t confirm that shot. Move closer and try again.' : undefined
       }
       disabled={!canFire}
       onPress={() => void fireShot()}

@@ -20,7 +20,7 @@ const FAILURE_TEXTS: Record<
     page: 'app',
   },
   unavailable: {
-    title: "Couldn't find your position",
+    title: 'Couldn’t find your position',
     message:
       'Check that location services are on and try again under open sky, or type the coordinates.',
     page: 'locationServices',

@@ -67,7 +67,7 @@ describe('Use my location', () => {
 
     await pressButton('Use my location');
 
-    expect(screen.getByText("Couldn't find your position")).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t find your position')).toBeOnTheScreen();
   });
 
   it('times out after 45 s', async () => {
@@ -76,7 +76,7 @@ describe('Use my location', () => {
     await pressButton('Use my location');
     await advanceTime(45_000);
 
-    expect(screen.getByText("Couldn't find your position")).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t find your position')).toBeOnTheScreen();
   });
 
   it('does not replace coordinates that were typed while it waited', async () => {

@@ -36,7 +36,7 @@ export function SunAltitudeChart({ day, markerTimeMs }: SunAltitudeChartProps): 
 
   return (
     <View style={styles.chart}>
-      <Chart label="The sun's altitude from midnight to midnight" height={HEIGHT}>
+      <Chart label="The sun’s altitude from midnight to midnight" height={HEIGHT}>
         {(width) => (
           <>
             <Rect

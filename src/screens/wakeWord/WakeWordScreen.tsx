@@ -24,9 +24,9 @@ const PROBLEM_TEXTS: Record<EnrollmentProblem, BannerProps> = {
   tooShort: { title: 'That was too short', message: 'Use three or more syllables.' },
   tooLong: { title: 'That was too long', message: 'Keep it to about two seconds, then pause.' },
   nothingHeard: { title: 'Nothing was heard', message: 'Hold the phone closer and speak up.' },
-  tooNoisy: { title: "It's too noisy here", message: 'Move to a quieter place.' },
+  tooNoisy: { title: 'It’s too noisy here', message: 'Move to a quieter place.' },
   differentPhrase: {
-    title: "That didn't sound like the same phrase",
+    title: 'That didn’t sound like the same phrase',
     message: 'Say it as you did before, or start over.',
   },
   interrupted: {
