@@ -71,7 +71,7 @@ export const DEFAULT_CALCULATOR_INPUTS: CalculatorInputs = {
   ndStackedStops: [6],
   starScape: { focalLengthMm: 20, fNumber: 2.8, megapixels: 24 },
   solarDate: null,
-  solarStart: { leadTimeMin: 30 },
+  solarStart: { leadTimeMin: 10 },
   valve: { heightM: 0.5 },
   sweepPlan: { fromMs: 300, toMs: 500, stepMs: 10, settlingTimeS: 5 },
 };

@@ -3,6 +3,8 @@ import { DAY_MS, isInRange, MINUTE_MS } from './timeRange';
 import { type CalendarDate, getDayBounds, type TimeZone } from './timeZone';
 import type { Coordinates } from '../coordinates';
 import { createConfig, type ModeConfig } from '../modes/modes';
+import type { TimelapseParams } from '../modes/timelapse';
+import { convertToMs } from '../time';
 
 /** The limit of a timelapse's `startDelayS`. */
 export const MAX_START_DELAY_MS = DAY_MS;
@@ -56,4 +58,18 @@ export function applySolarStart(
   const startDelayS = calculateStartDelayS(start, nowMs);
   if (startDelayS === null) return null;
   return createConfig('timelapse', { ...config.params, startDelayS }, config.outputTarget);
+}
+
+/**
+ * Returns null if the timelapse reaches the event. Otherwise returns the shot count that puts the
+ * event in its middle.
+ */
+export function proposeShotCount(
+  { intervalS, shots }: TimelapseParams,
+  start: SolarStart,
+  nowMs: number,
+): number | null {
+  const leadMs = start.event.timeMs - Math.max(getFirstShotMs(start), nowMs);
+  const leadIntervalCount = Math.ceil(leadMs / convertToMs(intervalS));
+  return shots > leadIntervalCount ? null : 2 * leadIntervalCount;
 }

@@ -60,7 +60,7 @@ const QUANTITIES = {
   minutes: {
     parse: (text) => parseDuration(text, 'min'),
     format: (value) => `${value} min`,
-    steps: steps.MINUTE_STEPS,
+    steps: [0, ...steps.MINUTE_STEPS],
   },
   exposure: { parse: parseExposure, format: formatExposure, steps: steps.EXPOSURE_STEPS },
   evStep: {

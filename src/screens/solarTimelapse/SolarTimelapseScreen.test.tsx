@@ -72,9 +72,9 @@ it('remembers the other fields, but not the delay', async () => {
 });
 
 it('says that it begins at once within the lead time', async () => {
-  await openSunsetTimelapse('16:30');
+  await openSunsetTimelapse('16:40');
 
-  expect(screen.getByText('Sunset is less than 30 min away')).toBeOnTheScreen();
+  expect(screen.getByText('Sunset is less than 10 min away')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Start' })).toBeEnabled();
 });
 
@@ -103,4 +103,19 @@ it('says so when the date has no event', async () => {
   await openEventList('12:00', { 'Latitude, longitude': '78.2, 15.6', Date: '2025-06-21' });
 
   expect(screen.getByText('No event on this date')).toBeOnTheScreen();
+});
+
+it('reaches the event with the default settings', async () => {
+  await openSunsetTimelapse('12:00');
+
+  expect(screen.queryByText('Sunset comes after the last shot')).not.toBeOnTheScreen();
+});
+
+it('offers enough shots when the timelapse would end before the event', async () => {
+  await openSunsetTimelapse('12:00');
+  await fillFields({ 'Start early by': '30' });
+
+  await pressButton('Take 720 shots');
+
+  expect(screen.getByLabelText('Shots')).toHaveDisplayValue('720');
 });

@@ -9,6 +9,7 @@ import { RowCard } from '@/ui/Card';
 import { Section } from '@/ui/Section';
 import { ValueRow } from '@/ui/ValueRow';
 
+import { EndsEarlyBanner } from './EndsEarlyBanner';
 import { SolarPlan } from './SolarPlan';
 import { SolarStartBanner } from './SolarStartBanner';
 import { SolarStartButton } from './SolarStartButton';
@@ -52,6 +53,7 @@ export function SolarTimelapseScreen({
         </RowCard>
         <FormFields form={startForm} />
       </Section>
+      {start && <EndsEarlyBanner form={form} start={start} />}
       <ModeFields form={{ ...form, paramsForm: { ...paramsForm, fields: FIELDS_WITHOUT_DELAY } }} />
       {config && start && <SolarPlan config={config} start={start} />}
       <OutputSection form={form} />
