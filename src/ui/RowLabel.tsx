@@ -14,7 +14,7 @@ const MAX_UNBROKEN_WORD_LENGTH = 12;
 export function RowLabel({ label, caption }: { label: string; caption?: string }): ReactElement {
   const { fontScale } = useWindowDimensions();
   const wordLength = Math.min(
-    Math.max(...label.split(' ').map((word) => word.length)),
+    Math.max(...label.split(/[ -]/).map((word) => word.length)),
     MAX_UNBROKEN_WORD_LENGTH,
   );
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,13 +6,19 @@ import { ScrollPage } from '@/ui/ScrollPage';
 import { Text } from '@/ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '@/ui/theme';
 
-import type { ScreenProps } from './StackScreen';
 import { StorageBanners } from './StorageBanners';
 
-export function TabHeader({
-  title,
-  headerAction,
-}: Pick<ScreenProps, 'title' | 'headerAction'>): ReactElement {
+interface TabHeaderProps {
+  title: string;
+  headerAction?: ReactNode;
+}
+
+interface TabScreenProps extends TabHeaderProps {
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function TabHeader({ title, headerAction }: TabHeaderProps): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, { marginTop: top + SPACING.lg }]}>
@@ -25,7 +31,7 @@ export function TabHeader({
 }
 
 /** The scrolling root screen of a tab, under a large title. */
-export function TabScreen({ title, headerAction, footer, children }: ScreenProps): ReactElement {
+export function TabScreen({ title, headerAction, footer, children }: TabScreenProps): ReactElement {
   return (
     <>
       <TabHeader title={title} headerAction={headerAction} />

@@ -8,7 +8,6 @@ import { Card } from '@/ui/Card';
 import { Stats } from '@/ui/Stats';
 
 import { FocusRangeDiagram } from './FocusRangeDiagram';
-import { HelpButton } from '../common/HelpButton';
 import { SensorFormatFields } from '../common/SensorFormatFields';
 import { FormFields } from '../form/FormFields';
 import { CalculatorScreen } from '../tools/CalculatorScreen';
@@ -26,7 +25,7 @@ export function DepthOfFieldScreen(): ReactElement {
   return (
     <CalculatorScreen
       title="Depth of field"
-      headerAction={<HelpButton page="depthOfField" />}
+      helpPage="depthOfField"
       results={[{ label: 'Total depth', value: formatResult(depth?.totalDepthM) }]}
     >
       <Card>

@@ -21,7 +21,6 @@ import { Stats } from '@/ui/Stats';
 import { DelayEstimate } from './DelayEstimate';
 import { OutputProblemBanner } from './OutputProblemBanner';
 import { useAssistantNavigation } from './useAssistantNavigation';
-import { HelpButton } from '../common/HelpButton';
 import { formatWholeSeconds } from '../common/sessionText';
 import { StackScreen } from '../common/StackScreen';
 import { StartBlockerBanner } from '../common/StartBlockerBanner';
@@ -55,7 +54,7 @@ export function DropletAssistantScreen(): ReactElement {
   return (
     <StackScreen
       title="Droplet assistant"
-      headerAction={<HelpButton page="dropletAssistant" />}
+      helpPage="dropletAssistant"
       footer={<Button label="Start sweep" disabled={!canStart || !plan} onPress={handleStart} />}
     >
       <StartBlockerBanner />

@@ -8,7 +8,6 @@ import { useAppSelector } from '@/store/hooks';
 import { EndedSweepActions } from './EndedSweepActions';
 import { FramePicker } from './FramePicker';
 import { SweepProgress } from './SweepProgress';
-import { NightThemeButton } from '../common/NightThemeButton';
 import { getSessionTitle } from '../common/sessionText';
 import { StackScreen } from '../common/StackScreen';
 import { DeleteEntryButton } from '../session/DeleteEntryButton';
@@ -30,11 +29,7 @@ export function SweepScreen({ session, sweep }: { session: Session; sweep: Sweep
     <EndedSweepActions config={config} plan={sweep.plan} frameNumber={frameNumber} />
   );
   return (
-    <StackScreen
-      title={getSessionTitle(session)}
-      headerAction={<NightThemeButton />}
-      footer={actions}
-    >
+    <StackScreen title={getSessionTitle(session)} hasNightThemeButton footer={actions}>
       <SessionBanners session={session} />
       {!isActive && (
         <FramePicker

@@ -1,5 +1,5 @@
 import { type AnyFormApi, useField } from '@tanstack/react-form';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { VisibleInput } from '@/domain/forms/visibleInputs';
 import { ChoiceRow } from '@/ui/ChoiceRow';
@@ -14,7 +14,14 @@ interface FieldRowProps extends VisibleInput {
   error: string | undefined;
 }
 
-export function FieldRow({ api, name, field, value, error }: FieldRowProps): ReactElement {
+/** Memoized, so that a keystroke re-renders only its own row. */
+export const FieldRow = memo(function FieldRow({
+  api,
+  name,
+  field,
+  value,
+  error,
+}: FieldRowProps): ReactElement {
   const { handleChange } = useField({ form: api, name });
   const { label } = field;
   switch (field.kind) {
@@ -88,4 +95,4 @@ export function FieldRow({ api, name, field, value, error }: FieldRowProps): Rea
       );
     }
   }
-}
+});

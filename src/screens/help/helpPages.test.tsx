@@ -7,12 +7,11 @@ import { findHelpPage } from './helpPages';
 /** Headings other than `##`, quotes, rules, code, links, images, tables and HTML. */
 const UNTHEMED_SYNTAX = /^(# |###|>|---| {4})|[`[|<]|https?:/m;
 
-function listHelpButtonPages(): string[] {
+function listhelpPagePages(): string[] {
   return readdirSync('src/screens', { recursive: true, encoding: 'utf8' })
     .filter((path) => path.endsWith('.tsx'))
     .flatMap(
-      (path) =>
-        readFileSync(`src/screens/${path}`, 'utf8').match(/(?<=<HelpButton page=")\w+/g) ?? [],
+      (path) => readFileSync(`src/screens/${path}`, 'utf8').match(/(?<=helpPage=")\w+/g) ?? [],
     );
 }
 
@@ -22,7 +21,7 @@ it('has a page for each mode with a screen of its own', () => {
   expect(modes.filter((mode) => findHelpPage(mode) === undefined)).toEqual([]);
 });
 
-it.each([...new Set(listHelpButtonPages())])('has the page %s that a HelpButton opens', (name) => {
+it.each([...new Set(listhelpPagePages())])('has the page %s that a helpPage opens', (name) => {
   expect(findHelpPage(name)).toBeDefined();
 });
 

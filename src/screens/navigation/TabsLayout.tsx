@@ -30,6 +30,8 @@ export function TabsLayout(): ReactElement {
         headerShown: false,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        // Five labels have no room to grow at 320 dp.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontSize: 11 },
       }}
       tabBar={(props) => (

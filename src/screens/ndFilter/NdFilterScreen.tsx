@@ -16,7 +16,6 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { FilterPicker } from './FilterPicker';
 import { UseInBulbButton } from './UseInBulbButton';
-import { HelpButton } from '../common/HelpButton';
 import { FormFields } from '../form/FormFields';
 import { CalculatorScreen } from '../tools/CalculatorScreen';
 import { NO_RESULT } from '../tools/Results';
@@ -48,7 +47,7 @@ export function NdFilterScreen(): ReactElement {
   return (
     <CalculatorScreen
       title="ND filter"
-      headerAction={<HelpButton page="ndFilter" />}
+      helpPage="ndFilter"
       results={[
         {
           label: 'Exposure with filter',

@@ -1,22 +1,23 @@
+import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '@/store/hooks';
+import { Icon } from '@/ui/Icon';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/ui/theme';
 
-import { NightFilter } from './NightFilter';
-
-/** A thumbnail, which takes up its space before the first photo too. */
+/** A thumbnail, or an icon in the night theme. It takes up its space before the first photo too. */
 export function LastPhoto(): ReactElement {
   const uri = useAppSelector((state) => state.phone.lastPhotoUri);
+  const isNightTheme = useAppSelector((state) => state.settings.isNightTheme);
   return (
     <View style={styles.thumbnail}>
-      {uri !== null && (
-        <>
+      {uri !== null &&
+        (isNightTheme ? (
+          <Icon icon={ImageIcon} size={32} />
+        ) : (
           <Image accessible aria-label="Last photo" source={{ uri }} style={styles.thumbnail} />
-          <NightFilter />
-        </>
-      )}
+        ))}
     </View>
   );
 }
@@ -26,6 +27,7 @@ const styles = StyleSheet.create({
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
     borderRadius: RADIUS.control,
-    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
   },
 });

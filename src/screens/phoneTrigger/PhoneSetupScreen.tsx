@@ -10,7 +10,6 @@ import { LinkRow } from '@/ui/LinkRow';
 
 import { StartPhoneFooter } from './StartPhoneFooter';
 import { UnsavedPhotosBanner } from './UnsavedPhotosBanner';
-import { HelpButton } from '../common/HelpButton';
 import { getModeIcon } from '../common/modeIcons';
 import { StackScreen } from '../common/StackScreen';
 import { StartBlockerBanner } from '../common/StartBlockerBanner';
@@ -41,7 +40,7 @@ export function PhoneSetupScreen({ mode }: { mode: PhoneMode }): ReactElement {
   return (
     <StackScreen
       title={MODES[mode].title}
-      headerAction={<HelpButton page={mode} />}
+      helpPage={mode}
       footer={
         <StartPhoneFooter
           label="Start"

@@ -12,7 +12,6 @@ import { Button } from '@/ui/Button';
 import { ActivePhoneSession } from './ActivePhoneSession';
 import { StartPhoneFooter } from './StartPhoneFooter';
 import { UnsavedPhotosBanner } from './UnsavedPhotosBanner';
-import { NightThemeButton } from '../common/NightThemeButton';
 import { getSessionTitle } from '../common/sessionText';
 import { StackScreen } from '../common/StackScreen';
 import { useServices } from '../common/useServices';
@@ -67,7 +66,7 @@ export function PhoneTriggerScreen(): ReactElement | null {
   return (
     <StackScreen
       title={getSessionTitle(session)}
-      headerAction={<NightThemeButton />}
+      hasNightThemeButton
       footer={
         isActive ? <ActiveSessionActions session={session} /> : <EndedActions config={config} />
       }

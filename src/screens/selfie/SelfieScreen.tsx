@@ -8,7 +8,6 @@ import { requestSelfie } from '@/store/phone/selfie';
 import { ShutterButton } from '@/ui/ShutterButton';
 
 import { SelfieCamera } from './SelfieCamera';
-import { HelpButton } from '../common/HelpButton';
 import { StackScreen } from '../common/StackScreen';
 import { PermissionNotice } from '../phoneTrigger/PermissionNotice';
 import { UnsavedPhotosBanner } from '../phoneTrigger/UnsavedPhotosBanner';
@@ -45,7 +44,7 @@ export function SelfieScreen(): ReactElement {
   return (
     <StackScreen
       title="Selfie remote"
-      headerAction={<HelpButton page="selfie" />}
+      helpPage="selfie"
       footer={<SelfieShutter disabled={!isPermitted} />}
     >
       <UnsavedPhotosBanner />

@@ -15,7 +15,6 @@ import { SessionBanners } from './SessionBanners';
 import { SessionSettings } from './SessionSettings';
 import { SessionStats } from './SessionStats';
 import { ShotCounter } from './ShotCounter';
-import { NightThemeButton } from '../common/NightThemeButton';
 import { SensorGraph } from '../common/SensorGraph';
 import { getSessionTitle } from '../common/sessionText';
 import { StackScreen } from '../common/StackScreen';
@@ -34,7 +33,7 @@ export function SessionScreen(): ReactElement | null {
   return (
     <StackScreen
       title={getSessionTitle(session)}
-      headerAction={<NightThemeButton />}
+      hasNightThemeButton
       footer={
         isActive ? (
           <ActiveSessionActions session={session} />

@@ -10,7 +10,6 @@ import { settingsChanged } from '@/store/settingsSlice';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 
-import { HelpButton } from '../common/HelpButton';
 import { StackScreen } from '../common/StackScreen';
 import { FormFields } from '../form/FormFields';
 import { useFieldsForm } from '../form/useFieldsForm';
@@ -22,7 +21,7 @@ export function CameraProfileScreen(): ReactElement {
   const form = useFieldsForm(CAMERA_PROFILE_FIELDS, cameraProfileSchema, profile);
   useOnValidValues(form.values, (cameraProfile) => dispatch(settingsChanged({ cameraProfile })));
   return (
-    <StackScreen title="Camera profile" headerAction={<HelpButton page="cameraProfile" />}>
+    <StackScreen title="Camera profile" helpPage="cameraProfile">
       <Text variant="caption" color="textMuted">
         Before you start, each plan is checked against what your camera can do.
       </Text>

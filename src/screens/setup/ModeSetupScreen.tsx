@@ -7,7 +7,6 @@ import { ModeFields } from './ModeFields';
 import { OutputSection } from './OutputSection';
 import { useRememberedModeForm } from './useModeForm';
 import { CalibrationSection } from '../calibration/CalibrationSection';
-import { HelpButton } from '../common/HelpButton';
 import { StackScreen } from '../common/StackScreen';
 import { StartBlockerBanner } from '../common/StartBlockerBanner';
 import { StartSessionButton } from '../common/StartSessionButton';
@@ -21,7 +20,7 @@ export function ModeSetupScreen({ mode }: { mode: Mode }): ReactElement {
   return (
     <StackScreen
       title={MODES[mode].title}
-      headerAction={<HelpButton page={mode} />}
+      helpPage={mode}
       footer={
         <ButtonRow>
           <SavePresetButton config={config} />

@@ -1,11 +1,13 @@
 import { useMemo, useState } from 'react';
+import { useStore } from 'react-redux';
 
 import type { FieldValues } from '@/domain/forms/fields';
 import type { OutputTarget } from '@/domain/modes/defineMode';
 import { createConfig, type Mode, type ModeConfig, MODES } from '@/domain/modes/modes';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppDispatch } from '@/store/hooks';
 import { selectLastConfig } from '@/store/presetSelectors';
 import { lastConfigChanged } from '@/store/presetsSlice';
+import type { RootState } from '@/store/rootReducer';
 
 import { type FieldsForm, useFieldsForm } from '../form/useFieldsForm';
 import { useOnValidValues } from '../form/useOnValidValues';
@@ -46,7 +48,9 @@ export function useModeForm(initialConfig: ModeConfig): ModeForm {
 /** A form that opens with the mode's last valid values, and remembers each valid change. */
 export function useRememberedModeForm(mode: Mode): ModeForm {
   const dispatch = useAppDispatch();
-  const form = useModeForm(useAppSelector((state) => selectLastConfig(state, mode)));
+  const store = useStore<RootState>();
+  const [initialConfig] = useState(() => selectLastConfig(store.getState(), mode));
+  const form = useModeForm(initialConfig);
   useOnValidValues(form.config, (config) => dispatch(lastConfigChanged(config)));
   return form;
 }

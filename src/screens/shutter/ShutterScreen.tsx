@@ -9,7 +9,6 @@ import { ChipGroup } from '@/ui/ChipGroup';
 
 import { ReleaseControl } from './ReleaseControl';
 import { SingleShotControl } from './SingleShotControl';
-import { HelpButton } from '../common/HelpButton';
 import { StackScreen } from '../common/StackScreen';
 import { StartBlockerBanner } from '../common/StartBlockerBanner';
 import { SavePresetButton } from '../presets/SavePresetButton';
@@ -34,7 +33,7 @@ export function ShutterScreen({ mode }: { mode: ReleaseMode }): ReactElement {
   return (
     <StackScreen
       title="Shutter"
-      headerAction={<HelpButton page="shutter" />}
+      helpPage="shutter"
       footer={
         mode === 'single' && !runningSession ? (
           <SingleShotControl />

@@ -16,7 +16,6 @@ import { LocationCard } from './LocationCard';
 import { SolarOverview } from './SolarOverview';
 import { SolarTimes } from './SolarTimes';
 import { useLocationInput } from './useLocationInput';
-import { HelpButton } from '../common/HelpButton';
 import { StackScreen } from '../common/StackScreen';
 import { useNow } from '../common/useNow';
 
@@ -36,7 +35,7 @@ export function SolarScreen(): ReactElement {
   return (
     <StackScreen
       title="Solar"
-      headerAction={<HelpButton page="solar" />}
+      helpPage="solar"
       footer={
         <Button
           label="Use in Timelapse"

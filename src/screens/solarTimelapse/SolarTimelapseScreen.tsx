@@ -13,7 +13,6 @@ import { EndsEarlyBanner } from './EndsEarlyBanner';
 import { SolarPlan } from './SolarPlan';
 import { SolarStartBanner } from './SolarStartBanner';
 import { SolarStartButton } from './SolarStartButton';
-import { HelpButton } from '../common/HelpButton';
 import { StackScreen } from '../common/StackScreen';
 import { StartBlockerBanner } from '../common/StartBlockerBanner';
 import { FormFields } from '../form/FormFields';
@@ -39,7 +38,7 @@ export function SolarTimelapseScreen({
   return (
     <StackScreen
       title={MODES.timelapse.title}
-      headerAction={<HelpButton page="solar" />}
+      helpPage="solar"
       footer={<SolarStartButton config={config} start={start} />}
     >
       <StartBlockerBanner />

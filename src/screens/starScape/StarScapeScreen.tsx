@@ -11,7 +11,6 @@ import { Card } from '@/ui/Card';
 import { Stats } from '@/ui/Stats';
 import { Text } from '@/ui/Text';
 
-import { HelpButton } from '../common/HelpButton';
 import { SensorFormatFields } from '../common/SensorFormatFields';
 import { FormFields } from '../form/FormFields';
 import { CalculatorScreen } from '../tools/CalculatorScreen';
@@ -36,7 +35,7 @@ export function StarScapeScreen(): ReactElement {
   return (
     <CalculatorScreen
       title="Star-scape"
-      headerAction={<HelpButton page="starScape" />}
+      helpPage="starScape"
       results={[
         { label: '500 rule', value: formatResult(rule500ExposureS, 's') },
         { label: 'NPF rule', value: formatResult(npfExposureS, 's') },

@@ -6,7 +6,7 @@ import type { Stat } from '@/ui/Stats';
 import { SPACING } from '@/ui/theme';
 
 import { Results } from './Results';
-import { type ScreenProps, StackScreen } from '../common/StackScreen';
+import { type StackScreenProps, StackScreen } from '../common/StackScreen';
 
 /** Below this window height, pinned results and the keyboard would leave no room for a field. */
 const MIN_PINNED_WINDOW_HEIGHT = 640;
@@ -16,7 +16,7 @@ export function CalculatorScreen({
   results,
   children,
   ...screenProps
-}: ScreenProps & { results: Stat[] }): ReactElement {
+}: StackScreenProps & { results: Stat[] }): ReactElement {
   const { height, fontScale } = useWindowDimensions();
   const isPinned = height >= MIN_PINNED_WINDOW_HEIGHT * fontScale;
   const resultCard = (
