@@ -7,7 +7,7 @@ import { findHelpPage } from './helpPages';
 /** Headings other than `##`, quotes, rules, code, links, images, tables and HTML. */
 const UNTHEMED_SYNTAX = /^(# |###|>|---| {4})|[`[|<]|https?:/m;
 
-function listhelpPagePages(): string[] {
+function listLinkedPages(): string[] {
   return readdirSync('src/screens', { recursive: true, encoding: 'utf8' })
     .filter((path) => path.endsWith('.tsx'))
     .flatMap(
@@ -21,7 +21,7 @@ it('has a page for each mode with a screen of its own', () => {
   expect(modes.filter((mode) => findHelpPage(mode) === undefined)).toEqual([]);
 });
 
-it.each([...new Set(listhelpPagePages())])('has the page %s that a helpPage opens', (name) => {
+it.each([...new Set(listLinkedPages())])('has the page %s that a screen links to', (name) => {
   expect(findHelpPage(name)).toBeDefined();
 });
 
