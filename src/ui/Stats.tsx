@@ -35,5 +35,5 @@ export function Stats({ stats }: { stats: Stat[] }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.lg, columnGap: SPACING.sm },
   stat: { flexGrow: 1, minWidth: '28%', maxWidth: '100%', gap: 2 },
-  halfWidth: { minWidth: '45%' },
+  halfWidth: { minWidth: '48%' },
 });
