@@ -1,11 +1,11 @@
+const { availableParallelism } = require('node:os');
+
 const UNTRANSPILED_PACKAGES = [
   '@?react-native',
   '@?expo',
   '@sentry',
-  'fast-check',
   'immer',
   'lucide-react-native',
-  'pure-rand',
   'react-redux',
   'standard-navigation',
 ];
@@ -60,4 +60,7 @@ module.exports = {
   ],
   // The first test of a file transpiles the whole app when the cache is cold.
   testTimeout: 180_000,
+  // Each screen test file loads the whole app again, and a worker slows down as its heap grows.
+  workerIdleMemoryLimit: '1GB',
+  maxWorkers: Math.min(availableParallelism(), 4),
 };
