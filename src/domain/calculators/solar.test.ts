@@ -23,17 +23,17 @@ describe('findSolarEvents', () => {
     ]);
   });
 
-  it('alternates sunrise and sunset through a year at any location', async () => {
+  it('alternates sunrise and sunset through a year at any location', () => {
     const property = fc.property(locationArbitrary, (location) =>
       findSolarEvents(location, YEAR_START_MS, YEAR_END_MS)
         .filter(({ kind }) => kind === 'sunrise' || kind === 'sunset')
         .every(({ kind }, index, events) => kind !== events[index - 1]?.kind),
     );
 
-    await fc.assert(property, { seed: 1, numRuns: 20 });
+    fc.assert(property, { seed: 1, numRuns: 20 });
   });
 
-  it('returns the same events for a range as for its two parts', async () => {
+  it('returns the same events for a range as for its two parts', () => {
     const endMs = YEAR_START_MS + 3 * DAY_MS;
     const splitArbitrary = fc.integer({ min: YEAR_START_MS, max: endMs });
     const property = fc.property(locationArbitrary, splitArbitrary, (location, splitMs) => {
@@ -43,6 +43,6 @@ describe('findSolarEvents', () => {
       ]).toEqual(findSolarEvents(location, YEAR_START_MS, endMs));
     });
 
-    await fc.assert(property, { seed: 1 });
+    fc.assert(property, { seed: 1 });
   });
 });

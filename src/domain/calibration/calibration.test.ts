@@ -36,11 +36,11 @@ describe('proposeThreshold', () => {
     expect(proposeThreshold(config, { minLevel, maxLevel })).toBe(expected);
   });
 
-  it('stays between the loudest reading and the end of the scale', async () => {
+  it('stays between the loudest reading and the end of the scale', () => {
     const readingsArbitrary = fc.array(fc.double({ min: 0, max: 85, noNaN: true }), {
       minLength: 1,
     });
-    await fc.assert(
+    fc.assert(
       fc.property(readingsArbitrary, (readings) => {
         const threshold = proposeThreshold(SOUND, calculateAmbientRange(readings));
 

@@ -28,8 +28,8 @@ describe('proposeFinerRange', () => {
     expect(proposeFinerRange({ fromMs: 330, toMs: 340, stepMs: 1 }, 3)).toBeNull();
   });
 
-  it("always returns a valid range that includes the frame's delay", async () => {
-    await fc.assert(
+  it("always returns a valid range that includes the frame's delay", () => {
+    fc.assert(
       fc.property(fc.nat(5000), fc.integer({ min: 2, max: 500 }), (delayMs, stepMs) => {
         const range = proposeFinerRange({ fromMs: delayMs, toMs: 5000, stepMs }, 1);
 

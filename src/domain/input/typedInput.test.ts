@@ -96,13 +96,13 @@ describe('refusal messages', () => {
 });
 
 describe.each(Object.entries(PARSERS))('%s parser', (_kind, parseText) => {
-  it('returns finite numbers or a message for any text', async () => {
+  it('returns finite numbers or a message for any text', () => {
     const property = fc.property(textArbitrary, (text) => {
       const result = parseText(text);
       return result.ok ? [result.value].flat().every(Number.isFinite) : result.message !== '';
     });
 
-    await fc.assert(property, { seed: 1, numRuns: 1000 });
+    fc.assert(property, { seed: 1, numRuns: 1000 });
   });
 
   it('refuses blank text', () => {

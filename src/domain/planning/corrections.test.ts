@@ -77,15 +77,15 @@ function generateCorrectedPlan(mode: Mode, paramsModel: Record<string, fc.Arbitr
 describe.each(PARAMS_ARBITRARIES)('a correction for %s', (mode, paramsModel) => {
   const correctedPlanArbitrary = generateCorrectedPlan(mode, paramsModel);
 
-  it('clears its warning', async () => {
+  it('clears its warning', () => {
     const property = fc.property(correctedPlanArbitrary, ({ code, corrected }) => {
       expect(checkPlan(corrected).map((warning) => warning.code)).not.toContain(code);
     });
 
-    await fc.assert(property, OPTIONS);
+    fc.assert(property, OPTIONS);
   });
 
-  it('is valid and unchanged once loaded into the form', async () => {
+  it('is valid and unchanged once loaded into the form', () => {
     const { fields, paramsSchema } = MODES[mode];
     const property = fc.property(correctedPlanArbitrary, ({ corrected: { config } }) => {
       const formValues = createFormValues(fields, config.params, 'metric');
@@ -95,6 +95,6 @@ describe.each(PARAMS_ARBITRARIES)('a correction for %s', (mode, paramsModel) => 
       expect(values).toEqual(config.params);
     });
 
-    await fc.assert(property, OPTIONS);
+    fc.assert(property, OPTIONS);
   });
 });

@@ -42,9 +42,9 @@ it.each([
   expect(parseEvent(line)).toBe('malformed');
 });
 
-it('never throws', async () => {
+it('never throws', () => {
   const property = fc.property(fc.oneof(fc.string(), fc.json()), (line) => {
     expect(() => parseEvent(line)).not.toThrow();
   });
-  await fc.assert(property, { seed: 1, numRuns: 200 });
+  fc.assert(property, { seed: 1, numRuns: 200 });
 });

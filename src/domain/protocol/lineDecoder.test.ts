@@ -51,23 +51,23 @@ it('drops a line of 4,097 bytes and resumes at the next', () => {
   expect(decodeTexts(`${'x'.repeat(4097)}\nnext\n`)).toEqual([OVERFLOW, 'next']);
 });
 
-it('gives the same output for any split of the bytes', async () => {
+it('gives the same output for any split of the bytes', () => {
   const property = fc.property(bytesArbitrary, fc.array(fc.nat()), (bytes, cuts) => {
     const offsets = [0, ...cuts.map((cut) => cut % (bytes.length + 1))].sort((a, b) => a - b);
     const packets = offsets.map((offset, index) => bytes.subarray(offset, offsets[index + 1]));
     expect(decodePackets(packets)).toEqual(decodePackets([bytes]));
   });
-  await fc.assert(property, PROPERTY_OPTIONS);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
-it('never throws, and decodes the line that follows any bytes', async () => {
+it('never throws, and decodes the line that follows any bytes', () => {
   const property = fc.property(bytesArbitrary, (bytes) => {
     expect(decodePackets([bytes, Buffer.from('\nnext\n')]).at(-1)).toBe('next');
   });
-  await fc.assert(property, PROPERTY_OPTIONS);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
-it('holds any input in one buffer of 4,096 bytes', async () => {
+it('holds any input in one buffer of 4,096 bytes', () => {
   const decode = jest.spyOn(TextDecoder.prototype, 'decode');
   const property = fc.property(bytesArbitrary, (bytes) => {
     decode.mockClear();
@@ -77,6 +77,6 @@ it('holds any input in one buffer of 4,096 bytes', async () => {
     );
     expect([...buffers].map((buffer) => buffer?.byteLength)).toEqual([4096]);
   });
-  await fc.assert(property, PROPERTY_OPTIONS);
+  fc.assert(property, PROPERTY_OPTIONS);
   decode.mockRestore();
 });
