@@ -7,7 +7,7 @@ import {
   THRESHOLD_ALTITUDES_DEG,
 } from '@/domain/calculators/solar';
 import { calculateSunAltitudeDeg } from '@/domain/calculators/sunAltitude';
-import { DAY_MS } from '@/domain/calculators/timeRange';
+import { DAY_MS } from '@/domain/time';
 
 import { readCsv } from './csv';
 

@@ -1,4 +1,6 @@
 export const SECONDS_PER_DAY = 86_400;
+export const MINUTE_MS = 60_000;
+export const DAY_MS = SECONDS_PER_DAY * 1000;
 
 /** Durations are compared in integer milliseconds, because 1.1 - 0.5 exceeds 0.6 in binary. */
 export function convertToMs(durationS: number): number {
@@ -7,5 +9,5 @@ export function convertToMs(durationS: number): number {
 
 /** Returns what the phone's wall clock shows at `timeMs`, as if that reading were UTC. */
 export function getWallClockMs(timeMs: number): number {
-  return timeMs - new Date(timeMs).getTimezoneOffset() * 60_000;
+  return timeMs - new Date(timeMs).getTimezoneOffset() * MINUTE_MS;
 }

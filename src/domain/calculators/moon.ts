@@ -1,8 +1,9 @@
 import { getMoonIllumination, getMoonTimes, type MoonTimes } from 'suncalc';
 
 import { type Coordinates } from '@/domain/coordinates';
+import { DAY_MS, MINUTE_MS } from '@/domain/time';
 
-import { DAY_MS, getMidpointMs, isInRange, MINUTE_MS, type TimeRange } from './timeRange';
+import { getMidpointMs, isInRange, type TimeRange } from './timeRange';
 
 export type MoonPhase =
   | 'new'

@@ -1,7 +1,7 @@
 import { type Coordinates } from '@/domain/coordinates';
+import { DAY_MS } from '@/domain/time';
 
 import { findSolarEvents, type SolarEvent, type SolarEventKind } from './solar';
-import { DAY_MS } from './timeRange';
 
 const SEARCH_WINDOW_MS = 4 * DAY_MS;
 /** Every kind occurs at least once a year at every latitude. */

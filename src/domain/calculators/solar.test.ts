@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
+import { DAY_MS } from '@/domain/time';
+
 import { findSolarEvents } from './solar';
-import { DAY_MS } from './timeRange';
 
 const YEAR_START_MS = Date.parse('2022-01-01');
 const YEAR_END_MS = Date.parse('2023-01-01');

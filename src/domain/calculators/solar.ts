@@ -1,9 +1,10 @@
 import { addTime, getTimes } from 'suncalc';
 
 import { type Coordinates } from '@/domain/coordinates';
+import { DAY_MS, MINUTE_MS } from '@/domain/time';
 
 import { calculateSunAltitudeDeg } from './sunAltitude';
-import { DAY_MS, isInRange, MINUTE_MS } from './timeRange';
+import { isInRange } from './timeRange';
 
 /** In the order of an ordinary day. Blue hour lies between civil twilight's limit and golden hour. */
 export const SOLAR_EVENT_KINDS = [

@@ -1,9 +1,10 @@
 import { type Coordinates } from '@/domain/coordinates';
+import { MINUTE_MS } from '@/domain/time';
 
 import { type MoonDay, summarizeMoonDay } from './moon';
 import { findSolarEvents, type SolarEvent, THRESHOLD_ALTITUDES_DEG } from './solar';
 import { calculateSunAltitudeDeg } from './sunAltitude';
-import { getMidpointMs, MINUTE_MS, type TimeRange } from './timeRange';
+import { getMidpointMs, type TimeRange } from './timeRange';
 import { type CalendarDate, getDayBounds, type TimeZone } from './timeZone';
 
 /** `twilight` lies between blue hour and astronomical night. */

@@ -1,10 +1,10 @@
 import { findSolarEvents, type SolarEvent } from './solar';
-import { DAY_MS, isInRange, MINUTE_MS } from './timeRange';
+import { isInRange } from './timeRange';
 import { type CalendarDate, getDayBounds, type TimeZone } from './timeZone';
 import type { Coordinates } from '../coordinates';
 import { createConfig, type ModeConfig } from '../modes/modes';
 import type { TimelapseParams } from '../modes/timelapse';
-import { convertToMs } from '../time';
+import { convertToMs, DAY_MS, MINUTE_MS } from '../time';
 
 /** The limit of a timelapse's `startDelayS`. */
 export const MAX_START_DELAY_MS = DAY_MS;

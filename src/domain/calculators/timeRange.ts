@@ -4,9 +4,6 @@ export interface TimeRange {
   endMs: number;
 }
 
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
-
 export function isInRange(timeMs: number, { startMs, endMs }: TimeRange): boolean {
   return timeMs >= startMs && timeMs < endMs;
 }

@@ -3,8 +3,9 @@ import lookUpTimeZone from '@photostructure/tz-lookup';
 import { type Coordinates } from '@/domain/coordinates';
 import { formatTwoDigits } from '@/domain/format/formatDuration';
 import { formatDate } from '@/domain/format/formatTime';
+import { DAY_MS, MINUTE_MS } from '@/domain/time';
 
-import { DAY_MS, MINUTE_MS, type TimeRange } from './timeRange';
+import { type TimeRange } from './timeRange';
 
 /** YYYY-MM-DD */
 export type CalendarDate = string;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createQuantityField } from '../forms/fields';
-import { convertToMs, getWallClockMs, SECONDS_PER_DAY } from '../time';
+import { convertToMs, DAY_MS, getWallClockMs, SECONDS_PER_DAY } from '../time';
 import { defineMode } from './defineMode';
 
 const timeOfDaySchema = z.iso.time({ precision: -1 });
@@ -39,11 +39,10 @@ export function countDailyShots(params: DailyTimerParams): number {
  * `clockMs` is the device's wall clock, as milliseconds since any midnight.
  */
 export function calculateNextDailyShotDelayMs(params: DailyTimerParams, clockMs: number): number {
-  const dayMs = convertToMs(SECONDS_PER_DAY);
   const intervalMs = convertToMs(params.intervalS);
-  const sinceStartMs = (clockMs - convertToMs(getSecondOfDay(params.startTime)) + dayMs) % dayMs;
+  const sinceStartMs = (clockMs - convertToMs(getSecondOfDay(params.startTime)) + DAY_MS) % DAY_MS;
   const shotIndex = Math.ceil(sinceStartMs / intervalMs);
-  return (shotIndex < countDailyShots(params) ? shotIndex * intervalMs : dayMs) - sinceStartMs;
+  return (shotIndex < countDailyShots(params) ? shotIndex * intervalMs : DAY_MS) - sinceStartMs;
 }
 
 /**

@@ -4,8 +4,8 @@ import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { summarizeSolarDay } from '@/domain/calculators/solarDay';
-import { MINUTE_MS } from '@/domain/calculators/timeRange';
 import { findTimeZone, getCalendarDate } from '@/domain/calculators/timeZone';
+import { MINUTE_MS } from '@/domain/time';
 import { useAppSelector } from '@/store/hooks';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
