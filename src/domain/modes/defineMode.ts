@@ -1,10 +1,15 @@
 import { z } from 'zod';
 
-import type { Field } from '../forms/fields';
+import type { Field, Option } from '../forms/fields';
 
 export const outputTargetSchema = z.enum(['shutter', 'flash']);
 
 export type OutputTarget = z.infer<typeof outputTargetSchema>;
+
+export const OUTPUT_TARGET_OPTIONS: Option<OutputTarget>[] = [
+  { value: 'shutter', label: 'Shutter' },
+  { value: 'flash', label: 'Flash' },
+];
 
 interface ModeDescription<Name extends string, Params> {
   mode: Name;

@@ -1,6 +1,7 @@
 import { useLocalSearchParams, usePreventRemove, useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { OUTPUT_TARGET_OPTIONS } from '@/domain/modes/defineMode';
 import { areConfigsEqual, MODES } from '@/domain/modes/modes';
 import type { Preset } from '@/domain/presets';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -15,7 +16,6 @@ import { useConfirmation } from '@/ui/useConfirmation';
 
 import { StackScreen } from '../common/StackScreen';
 import { FormFields } from '../form/FormFields';
-import { OUTPUT_TARGET_OPTIONS } from '../setup/OutputSection';
 import { useModeForm } from '../setup/useModeForm';
 
 function PresetEditor({ preset }: { preset: Preset }): ReactElement {

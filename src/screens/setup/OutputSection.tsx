@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { OUTPUT_METHOD_OPTIONS } from '@/domain/device';
-import type { Option } from '@/domain/forms/fields';
-import type { OutputTarget } from '@/domain/modes/defineMode';
+import { OUTPUT_TARGET_OPTIONS } from '@/domain/modes/defineMode';
 import { MODES } from '@/domain/modes/modes';
 import { findOutputProblem } from '@/domain/modes/outputProblem';
 import { selectConnectedDevice } from '@/store/device/deviceSelectors';
@@ -15,11 +14,6 @@ import { Text } from '@/ui/Text';
 
 import type { ModeForm } from './useModeForm';
 import { IrBrandRow } from '../common/IrBrandRow';
-
-export const OUTPUT_TARGET_OPTIONS: Option<OutputTarget>[] = [
-  { value: 'shutter', label: 'Shutter' },
-  { value: 'flash', label: 'Flash' },
-];
 
 /** The port belongs to the device and applies to every mode. The target belongs to the mode. */
 export function OutputSection({ form }: { form: ModeForm }): ReactElement | null {
