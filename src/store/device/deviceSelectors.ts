@@ -30,3 +30,8 @@ export function selectBluetoothProblem(state: RootState): BluetoothProblem | nul
 export function selectIsBluetoothReady(state: RootState): boolean {
   return state.device.bluetoothState === 'on' && selectBluetoothProblem(state) === null;
 }
+
+/** A device that has once sent `info` begins every complete `status` reply with it. */
+export function selectExpectsInfo(state: RootState): boolean {
+  return Boolean(selectSelectedDevice(state)?.firmware);
+}

@@ -9,7 +9,7 @@ import { reconcileSession } from '../sessions/reconcileSession';
 import { endSession } from '../sessions/sessionLifecycle';
 import { selectActiveSessionById, selectDeviceSession } from '../sessions/sessionSelectors';
 import type { AppThunk } from '../storeTypes';
-import { selectSelectedDevice } from './deviceSelectors';
+import { selectExpectsInfo, selectSelectedDevice } from './deviceSelectors';
 import { connectionUpdated, deviceUpdated } from './deviceSlice';
 
 const STOP_ATTEMPT_COUNT = 3;
@@ -58,7 +58,7 @@ export function synchronizeInExchange(
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     for (let attemptIndex = 0; attemptIndex < STOP_ATTEMPT_COUNT; attemptIndex++) {
-      const expectsInfo = Boolean(selectSelectedDevice(getState())?.firmware);
+      const expectsInfo = selectExpectsInfo(getState());
       const status = await exchange.requestStatus(expectsInfo);
       const device = selectSelectedDevice(getState());
       if (!device || !dispatch(applyStatus(device, status, sessionId))) return;

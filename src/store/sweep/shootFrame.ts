@@ -7,7 +7,7 @@ import type { DeviceStatus } from '@/domain/protocol/statusTracker';
 import { matchesSessionId } from '@/domain/sessions/recovery';
 import type { EndReason, Session } from '@/domain/sessions/session';
 
-import { selectSelectedDevice } from '../device/deviceSelectors';
+import { selectExpectsInfo } from '../device/deviceSelectors';
 import { startDeviceMode } from '../sessions/appDrivenCommands';
 import type { AppThunk } from '../storeTypes';
 
@@ -37,7 +37,7 @@ export function shootFrame(
   { pause, delay }: ForkedTaskAPI,
 ): AppThunk<Promise<FrameResult>> {
   return async (dispatch, getState, { link }) => {
-    const expectsInfo = Boolean(selectSelectedDevice(getState())?.firmware);
+    const expectsInfo = selectExpectsInfo(getState());
     startTracker.resetOutcome();
     await pause(dispatch(startDeviceMode(session, replaceTriggerDelay(session.config, delayMs))));
     if (startTracker.getOutcome() === 'refused')
