@@ -20,8 +20,8 @@ interface MotionResult {
 function findDetectionTimesMs(filePath: string): number[] {
   const detector = createMotionDetector(DEFAULT_SENSITIVITY);
   const timesMs: number[] = [];
-  for (const { timeMs, ...image } of decodeVideoFrames(filePath, 'gray', CAMERA_FRAME_RATE_HZ)) {
-    const grid = sampleLumaGrid({ ...image, bytesPerRow: image.width }, timeMs);
+  for (const { timeMs, ...image } of decodeVideoFrames(filePath, CAMERA_FRAME_RATE_HZ)) {
+    const grid = sampleLumaGrid(image, timeMs);
     if (detector.processSample(grid)) timesMs.push(timeMs);
   }
   return applyRearmTime(timesMs);

@@ -34,10 +34,9 @@ async function measureFile(
   maxFrameRateHz: number,
 ): Promise<FaceFrame[]> {
   const frames: FaceFrame[] = [];
-  for (const { timeMs, ...plane } of decodeVideoFrames(filePath, 'gray', maxFrameRateHz)) {
+  for (const { timeMs, ...plane } of decodeVideoFrames(filePath, maxFrameRateHz)) {
     const image: CameraImage = {
       ...plane,
-      bytesPerRow: plane.width,
       rotationDegrees: 0,
       isMirrored: false,
     };

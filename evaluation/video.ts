@@ -5,13 +5,12 @@ import { z } from 'zod';
 import { readCsv } from './csv';
 import { decodeMedia } from './ffmpeg';
 
-const BYTES_PER_PIXEL = { gray: 1, rgb24: 3 };
-
-/** One decoded frame, without row padding. */
+/** The luma plane of one decoded frame. */
 export interface VideoFrame {
   bytes: Uint8Array;
   width: number;
   height: number;
+  bytesPerRow: number;
   timeMs: number;
 }
 
@@ -45,20 +44,17 @@ function probeVideo(filePath: string): { width: number; height: number; frameRat
 }
 
 /** Decodes a video at its own resolution, dropping frames to stay within `maxFrameRateHz`. */
-export function decodeVideoFrames(
-  filePath: string,
-  pixelFormat: 'gray' | 'rgb24',
-  maxFrameRateHz: number,
-): VideoFrame[] {
+export function decodeVideoFrames(filePath: string, maxFrameRateHz: number): VideoFrame[] {
   const { width, height, frameRateHz } = probeVideo(filePath);
   const outputRateHz = Math.min(frameRateHz, maxFrameRateHz);
-  const filters = `fps=${outputRateHz},format=${pixelFormat}`;
+  const filters = `fps=${outputRateHz},format=gray`;
   const bytes = decodeMedia(filePath, ['-vf', filters, '-f', 'rawvideo']);
-  const bytesPerFrame = width * height * BYTES_PER_PIXEL[pixelFormat];
+  const bytesPerFrame = width * height;
   return Array.from({ length: bytes.length / bytesPerFrame }, (_, index) => ({
     bytes: bytes.subarray(index * bytesPerFrame, (index + 1) * bytesPerFrame),
     width,
     height,
+    bytesPerRow: width,
     timeMs: (index * 1000) / outputRateHz,
   }));
 }
