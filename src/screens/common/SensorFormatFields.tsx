@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { SensorFormat } from '@/domain/calculators/sensorFormat';
 import { createQuantityField, type Option } from '@/domain/forms/fields';
 import { settingsSchema } from '@/domain/settings';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppDispatch, useAppSelector, useInitialSelection } from '@/store/hooks';
 import { settingsChanged } from '@/store/settingsSlice';
 import { RowCard } from '@/ui/Card';
 import { ChoiceRow } from '@/ui/ChoiceRow';
@@ -29,7 +29,7 @@ function CustomCocField(): ReactElement {
   const form = useFieldsForm(
     COC_FIELDS,
     cocSchema,
-    useAppSelector((state) => state.settings),
+    useInitialSelection((state) => state.settings),
   );
   useOnValidValues(form.values, (values) => dispatch(settingsChanged(values)));
   return <FormFields form={form} />;

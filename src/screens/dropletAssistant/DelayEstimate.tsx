@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { calculateFallTimeMs, VALVE_FIELDS, valveSchema } from '@/domain/droplet/fallTime';
-import { calculatorInputsChanged } from '@/store/calculatorsSlice';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { Button } from '@/ui/Button';
 import { ButtonRow } from '@/ui/ButtonRow';
 import { Card } from '@/ui/Card';
@@ -10,8 +8,7 @@ import { Section } from '@/ui/Section';
 import { Stats } from '@/ui/Stats';
 
 import { FormFields } from '../form/FormFields';
-import { useFieldsForm } from '../form/useFieldsForm';
-import { useOnValidValues } from '../form/useOnValidValues';
+import { useCalculatorForm } from '../tools/useCalculatorForm';
 
 interface DelayEstimateProps {
   onAdopt: (fallTimeMs: number) => void;
@@ -19,10 +16,7 @@ interface DelayEstimateProps {
 }
 
 export function DelayEstimate({ onAdopt, onSetRange }: DelayEstimateProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const storedValve = useAppSelector((state) => state.calculators.valve);
-  const form = useFieldsForm(VALVE_FIELDS, valveSchema, storedValve);
-  useOnValidValues(form.values, (valve) => dispatch(calculatorInputsChanged({ valve })));
+  const form = useCalculatorForm('valve', VALVE_FIELDS, valveSchema);
   const fallTimeMs = form.values && calculateFallTimeMs(form.values.heightM);
   return (
     <Section title="Estimate">

@@ -9,7 +9,6 @@ import {
   SWEEP_FIELDS,
   sweepPlanSchema,
 } from '@/domain/droplet/sweep';
-import { calculatorInputsChanged } from '@/store/calculatorsSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectLastConfig } from '@/store/presetSelectors';
 import { startSweep } from '@/store/sweep/startSweep';
@@ -26,8 +25,7 @@ import { StackScreen } from '../common/StackScreen';
 import { StartBlockerBanner } from '../common/StartBlockerBanner';
 import { useCanStart } from '../common/useCanStart';
 import { FormFields } from '../form/FormFields';
-import { useFieldsForm } from '../form/useFieldsForm';
-import { useOnValidValues } from '../form/useOnValidValues';
+import { useCalculatorForm } from '../tools/useCalculatorForm';
 
 /** Works on the values of the Droplet setup screen. */
 export function DropletAssistantScreen(): ReactElement {
@@ -37,9 +35,8 @@ export function DropletAssistantScreen(): ReactElement {
   const canStart = useCanStart(config);
   const { adoptDelay } = useAssistantNavigation(config);
   const storedPlan = useAppSelector((state) => state.calculators.sweepPlan);
-  const form = useFieldsForm(SWEEP_FIELDS, sweepPlanSchema, storedPlan);
+  const form = useCalculatorForm('sweepPlan', SWEEP_FIELDS, sweepPlanSchema);
   const plan = form.values;
-  useOnValidValues(plan, (sweepPlan) => dispatch(calculatorInputsChanged({ sweepPlan })));
 
   function setRange(fallTimeMs: number): void {
     if (config.mode === 'droplet')

@@ -5,7 +5,7 @@ import {
   cameraProfileSchema,
   DEFAULT_CAMERA_PROFILE,
 } from '@/domain/cameraProfile';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppDispatch, useInitialSelection } from '@/store/hooks';
 import { settingsChanged } from '@/store/settingsSlice';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
@@ -17,7 +17,7 @@ import { useOnValidValues } from '../form/useOnValidValues';
 
 export function CameraProfileScreen(): ReactElement {
   const dispatch = useAppDispatch();
-  const profile = useAppSelector((state) => state.settings.cameraProfile);
+  const profile = useInitialSelection((state) => state.settings.cameraProfile);
   const form = useFieldsForm(CAMERA_PROFILE_FIELDS, cameraProfileSchema, profile);
   useOnValidValues(form.values, (cameraProfile) => dispatch(settingsChanged({ cameraProfile })));
   return (

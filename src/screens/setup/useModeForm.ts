@@ -1,13 +1,11 @@
 import { useMemo, useState } from 'react';
-import { useStore } from 'react-redux';
 
 import type { FieldValues } from '@/domain/forms/fields';
 import type { OutputTarget } from '@/domain/modes/defineMode';
 import { createConfig, type Mode, type ModeConfig, MODES } from '@/domain/modes/modes';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useInitialSelection } from '@/store/hooks';
 import { selectLastConfig } from '@/store/presetSelectors';
 import { lastConfigChanged } from '@/store/presetsSlice';
-import type { RootState } from '@/store/rootReducer';
 
 import { type FieldsForm, useFieldsForm } from '../form/useFieldsForm';
 import { useOnValidValues } from '../form/useOnValidValues';
@@ -48,9 +46,7 @@ export function useModeForm(initialConfig: ModeConfig): ModeForm {
 /** A form that opens with the mode's last valid values, and remembers each valid change. */
 export function useRememberedModeForm(mode: Mode): ModeForm {
   const dispatch = useAppDispatch();
-  const store = useStore<RootState>();
-  const [initialConfig] = useState(() => selectLastConfig(store.getState(), mode));
-  const form = useModeForm(initialConfig);
+  const form = useModeForm(useInitialSelection((state) => selectLastConfig(state, mode)));
   useOnValidValues(form.config, (config) => dispatch(lastConfigChanged(config)));
   return form;
 }
